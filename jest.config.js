@@ -1,0 +1,54 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@flyerhq',
+  '@shopify',
+  '@gorhom',
+  '@bugsnag',
+  '@kingstinct',
+  'lucide',
+];
+
+// A zone far from UTC exposes a calendar day that is converted through Date.
+process.env.TZ = 'Pacific/Auckland';
+
+// Tests of pure functions do not depend on the platform, so they run once, without its preset.
+const PURE_TEST_PATTERN = '/utils/';
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: [PURE_TEST_PATTERN],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  maxWorkers: 2,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'pure',
+      transform: { '\\.m?js$': 'babel-jest' },
+      testMatch: [`**${PURE_TEST_PATTERN}**/*.test.js`],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
