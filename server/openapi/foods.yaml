@@ -1,0 +1,6 @@
+paths:
+  foodSearch: {}
+
+  commonFoods: {}
+
+  foodByBarcode: {}

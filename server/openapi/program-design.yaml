@@ -1,0 +1,4 @@
+paths:
+  programDesign: {}
+
+  programs: {}

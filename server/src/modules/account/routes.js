@@ -1,0 +1,25 @@
+import { Router } from 'express';
+import { changePassword, deleteAccount, toAccount, verifyEmail } from './service.js';
+
+export function createAccountRoutes(dependencies) {
+  const router = Router();
+
+  router.get('/account', ({ user }, response) => {
+    response.json(toAccount(user));
+  });
+
+  router.delete('/account', async ({ user }, response) => {
+    await deleteAccount(dependencies, user.id);
+    response.status(204).end();
+  });
+
+  router.post('/account/email-verification', async ({ user, body }, response) => {
+    response.json(toAccount(await verifyEmail(dependencies, user, body.code)));
+  });
+
+  router.put('/account/password', async ({ user, body }, response) => {
+    response.json(await changePassword(dependencies, user, body));
+  });
+
+  return router;
+}

@@ -1,0 +1,1 @@
+export const bodyEntries = { name: 'bodyEntries', path: '/body-entries' };

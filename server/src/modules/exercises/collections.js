@@ -1,0 +1,1 @@
+export const customExercises = { name: 'customExercises', path: '/custom-exercises' };

@@ -1,0 +1,3 @@
+export function createMediaStore() {
+  return { async deleteUserPhotos() {} };
+}

@@ -1,0 +1,35 @@
+import { getNextTimestamp } from '../records/getNextTimestamp.js';
+import { saveRecords } from '../records/repository.js';
+
+export const programs = {
+  name: 'programs',
+  path: '/programs',
+
+  /** `source` and `assignedById` belong to the server, and outlive a deletion and its Undo. */
+  async prepareRecord(transaction, userId, program) {
+    const origin = await transaction('programOrigins')
+      .where({ userId, programId: program.id })
+      .first('source', 'assignedById');
+    return {
+      createdAt: program.updatedAt,
+      ...program,
+      source: 'manual',
+      assignedById: null,
+      ...origin,
+    };
+  },
+
+  /** Activating a program archives the owner's others. */
+  async updateRelatedRecords(transaction, userId, program) {
+    if (program.status !== 'active') return;
+    const otherPrograms = await transaction('programs')
+      .where({ userId, status: 'active' })
+      .whereNot({ id: program.id });
+    const archivedPrograms = otherPrograms.map((other) => ({
+      ...other,
+      status: 'archived',
+      updatedAt: getNextTimestamp(other.updatedAt),
+    }));
+    await saveRecords(transaction, programs, userId, archivedPrograms);
+  },
+};
