@@ -1,0 +1,20 @@
+import { useController } from 'react-hook-form';
+import { TextField } from './TextField';
+
+/** A TextField bound to the field `name` of a form from `useSchemaForm`. */
+export function FormField({ control, name, ...props }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { applyOpacity, colors, radius, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './layout';
+import { useSheetRegistration } from './SheetHost';
+import { Text } from './Text';
+
+const FADE_DURATION_MS = 150;
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted: `{isOpen && <Sheet onClose={…} />}`. Unmount
+ * it before navigating. With `hasUnsavedInput`, a stray swipe or backdrop tap does not close it.
+ */
+export function Sheet({ title, label, labelColor, hasUnsavedInput = false, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  useSheetRegistration();
+  useHardwareBack(onClose);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => (hasUnsavedInput ? Keyboard.dismiss() : onClose())}
+          style={styles.backdrop}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + spacing.xl}
+          enablePanDownToClose={!hasUnsavedInput}
+          activeOffsetY={[-10, 10]}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Stack
+              style={[
+                styles.content,
+                { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+              ]}
+            >
+              <Row>
+                <Stack gap="none" isFlexible>
+                  {Boolean(label) && (
+                    <Text variant="label" color={labelColor}>
+                      {label}
+                    </Text>
+                  )}
+                  <Text variant="heading" role="heading">
+                    {title}
+                  </Text>
+                </Stack>
+                <IconButton icon={X} label="Close" onPress={onClose} />
+              </Row>
+              {children}
+            </Stack>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: applyOpacity(colors.background, 0.72) },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { paddingHorizontal: spacing.gutter },
+});

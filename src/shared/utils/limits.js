@@ -1,0 +1,35 @@
+/** The app's validation limits, in stored units. A test compares them with `openapi.yaml`. */
+export const LIMITS = {
+  weightKg: { min: 0, max: 500 },
+  reps: { min: 0, max: 100, isInteger: true },
+  rpe: { min: 6, max: 10 },
+  durationSec: { min: 0, max: 86400, isInteger: true },
+  distanceM: { min: 0, max: 1000000 },
+  restSec: { min: 0, max: 900, isInteger: true },
+  programSets: { min: 1, max: 20, isInteger: true },
+  programWeeks: { min: 1, max: 16, isInteger: true },
+  programDaysPerWeek: { min: 1, max: 7, isInteger: true },
+  programItems: { maxCount: 20 },
+
+  grams: { min: 1, max: 5000 },
+  mealKcal: { min: 0, max: 50000 },
+  macroG: { min: 0, max: 5000 },
+  kcalPer100g: { min: 0, max: 902 },
+  macroPer100g: { min: 0, max: 100 },
+  targetKcal: { min: 500, max: 20000, isInteger: true },
+  targetMacroG: { min: 0, max: 5000, isInteger: true },
+
+  bodyWeightKg: { min: 1, max: 500 },
+  bodyFatPct: { min: 2, max: 70 },
+  girthCm: { min: 10, max: 300 },
+  heightCm: { min: 90, max: 260 },
+  sleepHours: { min: 0, max: 24 },
+  hrvMs: { min: 0, max: 500 },
+  dose: { min: 0, max: 1000000 },
+
+  name: { maxLength: 120 },
+  foodName: { maxLength: 200 },
+  notes: { maxLength: 2000 },
+  email: { maxLength: 254 },
+  password: { minLength: 8, maxLength: 200 },
+};
