@@ -1,0 +1,1 @@
+export { useSyncNow, useSyncStatus } from './SyncProvider';
