@@ -1,0 +1,1 @@
+export { useLatestReadings } from './hooks/useLatestReadings';

@@ -1,0 +1,6 @@
+export const routes = [
+  {
+    name: 'BodyEntries',
+    getComponent: () => require('./screens/BodyEntriesScreen').BodyEntriesScreen,
+  },
+];

@@ -1,0 +1,2 @@
+export { calculateTargets, SAFEGUARD_MESSAGES } from './utils/calculateTargets';
+export const TodayNutritionCard = () => null;

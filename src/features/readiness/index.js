@@ -1,0 +1,1 @@
+export const ReadinessCard = () => null;

@@ -1,0 +1,1 @@
+export { useTier } from './hooks/useTier';

@@ -1,0 +1,2 @@
+export const SupplementChecklist = () => null;
+export const SupplementsLink = () => null;

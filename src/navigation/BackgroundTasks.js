@@ -1,0 +1,26 @@
+import { BackgroundTasks as AuthTasks } from '../features/auth/BackgroundTasks';
+import { BackgroundTasks as CoachingTasks } from '../features/coaching/BackgroundTasks';
+import { BackgroundTasks as ExercisesTasks } from '../features/exercises/BackgroundTasks';
+import { BackgroundTasks as NutritionTasks } from '../features/nutrition/BackgroundTasks';
+import { BackgroundTasks as ProfileTasks } from '../features/profile/BackgroundTasks';
+import { BackgroundTasks as ReadinessTasks } from '../features/readiness/BackgroundTasks';
+import { BackgroundTasks as SubscriptionTasks } from '../features/subscription/BackgroundTasks';
+import { BackgroundTasks as SupplementsTasks } from '../features/supplements/BackgroundTasks';
+import { BackgroundTasks as WorkoutTasks } from '../features/workout/BackgroundTasks';
+
+/** Work that runs while the user is signed in, whichever screen is open. */
+export function BackgroundTasks() {
+  return (
+    <>
+      <AuthTasks />
+      <CoachingTasks />
+      <ExercisesTasks />
+      <NutritionTasks />
+      <ProfileTasks />
+      <ReadinessTasks />
+      <SubscriptionTasks />
+      <SupplementsTasks />
+      <WorkoutTasks />
+    </>
+  );
+}
