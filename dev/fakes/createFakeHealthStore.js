@@ -1,0 +1,5 @@
+export const HEALTH_CONTROLS = [];
+
+export function createFakeHealthStore() {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeRestTimerNotifications() {
+  return { async stopRestTimer() {} };
+}

@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { createMetroConfig } = require('../config/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

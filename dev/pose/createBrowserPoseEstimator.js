@@ -1,0 +1,5 @@
+export const POSE_CONTROLS = [];
+
+export function createBrowserPoseEstimator() {
+  return {};
+}

@@ -1,0 +1,30 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LAYOUT_DELAY_MS = 350;
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+
+async function saveScreenshot(page, path) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path });
+}
+
+/** Saves the current screen as `name` at both phone sizes, and checks it with axe. */
+export async function captureScreen({ page }, name) {
+  const viewport = page.viewportSize();
+  await saveScreenshot(page, `screenshots/${name}.png`);
+
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const blockingViolations = violations.filter(({ impact }) => BLOCKING_IMPACTS.includes(impact));
+  expect
+    .soft(
+      blockingViolations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`),
+      `axe on ${name}`,
+    )
+    .toEqual([]);
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `screenshots/320/${name}.png`);
+  await page.setViewportSize(viewport);
+}
