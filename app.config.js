@@ -75,6 +75,7 @@ module.exports = {
       },
     ],
     'react-native-health-connect',
+    './config/withHealthRationaleLink',
     'expo-localization',
   ],
 };

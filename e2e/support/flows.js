@@ -44,3 +44,17 @@ export async function logBodyWeight(phone, text) {
   await phone.press('Save entry');
   await phone.getControl('Save entry').waitFor({ state: 'hidden' });
 }
+
+export const BEST_RATINGS = [
+  'Sleep quality: Great',
+  'Energy: High',
+  'Soreness: None',
+  'Stress: None',
+  'Mood: Great',
+];
+
+export async function submitCheckIn(phone, ratingLabels) {
+  await phone.press('Do check-in');
+  for (const label of ratingLabels) await phone.press(label, 'radio');
+  await phone.press('Save check-in');
+}

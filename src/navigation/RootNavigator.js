@@ -3,6 +3,7 @@ import { NewPasswordScreen, useAuthState } from '../features/auth';
 import { routes as authRoutes } from '../features/auth/routes';
 import { OnboardingScreen } from '../features/onboarding';
 import { useProfileQuery } from '../features/profile';
+import { HealthRationaleLink } from '../features/readiness';
 import { SheetHost, ToastHost } from '../shared/components';
 import { colors } from '../shared/theme';
 import { useSyncStatus } from '../sync';
@@ -40,6 +41,7 @@ export function RootNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <SheetHost>
         {isSignedIn ? <SignedInContent /> : <StackNavigator routes={authRoutes} />}
+        <HealthRationaleLink />
       </SheetHost>
       <ToastHost />
     </NavigationContainer>

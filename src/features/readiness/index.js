@@ -1,1 +1,9 @@
-export const ReadinessCard = () => null;
+export { CheckInReminderSetting } from './components/CheckInReminderSetting';
+export { HealthRationale } from './components/HealthRationale';
+export { HealthRationaleLink } from './components/HealthRationaleLink';
+export { HealthStatusNotice } from './components/HealthStatusNotice';
+export { HealthSyncSetting } from './components/HealthSyncSetting';
+export { ReadinessCard } from './components/ReadinessCard';
+export { useHealthAccess } from './hooks/useHealthAccess';
+export { useTrainingAdvice } from './hooks/useTrainingAdvice';
+export { getReadinessBand } from './utils/bands';

@@ -22,6 +22,10 @@ const SERIES_STYLES = {
   line: { strokeWidth: 2.5, dot: false },
   area: { strokeWidth: 2.5, dot: false, area: true, areaFill: { fromOpacity: 0.22, toOpacity: 0 } },
   dottedLine: { strokeWidth: 2.5, dot: { radius: 3, fill: 'series', strokeWidth: 0 } },
+  markers: {
+    strokeOpacity: 0,
+    dot: { radius: 3.5, fill: colors.card, stroke: 'series', strokeWidth: 1.5 },
+  },
   dots: { strokeOpacity: 0, dot: { radius: 2, fill: 'series', strokeWidth: 0 } },
 };
 
@@ -49,6 +53,7 @@ export function TimeChart({
   series,
   formatReadout,
   height = 180,
+  yDomain,
   ...props
 }) {
   const [width, setWidth] = useState(0);
@@ -85,6 +90,7 @@ export function TimeChart({
             data={data}
             xKey="time"
             series={series.map(({ key, color, type = 'line' }) => ({
+              key: `${key}-${type}`,
               yKey: key,
               color,
               ...SERIES_STYLES[type],
@@ -95,7 +101,7 @@ export function TimeChart({
             curve="monotone"
             legend={false}
             showHorizontalGridLines
-            yDomain={getValueDomain(points, series)}
+            yDomain={yDomain ?? getValueDomain(points, series)}
             labelStrategy="skip"
             labelMinGap={28}
             edgeLabelPolicy="shift"

@@ -9,6 +9,11 @@ export function getLocalDay(instant) {
   return moment(instant).format(DAY_FORMAT);
 }
 
+/** Returns the instant at which the phone's clock shows `time` (HH:mm) on `day`. */
+export function getLocalTimeMs(day, time) {
+  return moment(`${day}T${time}`).valueOf();
+}
+
 export function getToday() {
   return getLocalDay(Date.now());
 }
