@@ -3,7 +3,6 @@ import { routes as assessmentsRoutes } from '../features/assessments/routes';
 import { routes as bodyRoutes } from '../features/body/routes';
 import { routes as coachingRoutes } from '../features/coaching/routes';
 import { routes as exercisesRoutes } from '../features/exercises/routes';
-import { routes as formCheckRoutes } from '../features/form-check/routes';
 import { routes as historyRoutes } from '../features/history/routes';
 import { routes as importsRoutes } from '../features/imports/routes';
 import { routes as nutritionRoutes } from '../features/nutrition/routes';
@@ -24,7 +23,6 @@ export const MAIN_ROUTES = [
   ...bodyRoutes,
   ...coachingRoutes,
   ...exercisesRoutes,
-  ...formCheckRoutes,
   ...historyRoutes,
   ...importsRoutes,
   ...nutritionRoutes,

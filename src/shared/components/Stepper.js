@@ -18,14 +18,25 @@ const MONO_CHARACTER_WIDTH_EM = 0.6;
  * A number that is typed, or stepped by `step` within `min` and `max`. Like a TextField, it holds
  * text: the owner parses it with `parseNumberField` and passes back any `errorMessage`.
  */
-export function Stepper({ label, text, onChangeText, unit, step = 1, min = 0, max, errorMessage }) {
+export function Stepper({
+  label,
+  text,
+  onChangeText,
+  unit,
+  step = 1,
+  min = 0,
+  max,
+  errorMessage,
+  parseText = parseDecimal,
+  formatValue = String,
+}) {
   const inputRef = useRef(null);
   const widthEm = Math.max(text.length, 1) * MONO_CHARACTER_WIDTH_EM;
   const fontSize = Math.min(MAX_FONT_SIZE, MAX_INPUT_WIDTH / widthEm);
 
   function addStep(direction) {
-    const value = parseDecimal(text, max) || 0;
-    onChangeText(String(roundTo(clamp(value + direction * step, min, max), 2)));
+    const value = parseText(text, max) || 0;
+    onChangeText(formatValue(roundTo(clamp(value + direction * step, min, max), 2)));
   }
 
   return (
