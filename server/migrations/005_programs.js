@@ -4,6 +4,7 @@ export async function up(knex) {
       user_id uuid not null references users on delete cascade,
       id uuid not null,
       assigned_by_id uuid,
+      assigned_by_name text,
       source text not null,
       title text not null,
       weeks integer not null,
@@ -22,6 +23,7 @@ export async function up(knex) {
       program_id uuid not null,
       source text not null,
       assigned_by_id uuid references users on delete set null,
+      assigned_by_name text,
       primary key (user_id, program_id)
     );
   `);

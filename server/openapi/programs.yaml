@@ -31,6 +31,7 @@ schemas:
       supersetGroup: { type: integer, minimum: 0, maximum: 1000, nullable: true }
 
   ProgramDay:
+    description: The server fills a missing id or title.
     type: object
     additionalProperties: false
     required: [week, day, items]
@@ -49,6 +50,8 @@ schemas:
     properties:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       assignedById: { $ref: './common.yaml#/schemas/NullableUuid' }
+      assignedByName:
+        { type: string, maxLength: 254, nullable: true, description: Set by the server. }
       source: { type: string, enum: [ai, coach, manual], description: Set by the server. }
       title: { type: string, maxLength: 120, minLength: 1 }
       weeks: { type: integer, minimum: 1, maximum: 16 }

@@ -1,20 +1,24 @@
 import { getNextTimestamp } from '../records/getNextTimestamp.js';
-import { saveRecords } from '../records/repository.js';
+import { findRecord, saveRecords } from '../records/repository.js';
+import { fillDayDefaults } from './fillDayDefaults.js';
 
 export const programs = {
   name: 'programs',
   path: '/programs',
 
-  /** `source` and `assignedById` belong to the server, and outlive a deletion and its Undo. */
+  /** The fields in `programOrigins` belong to the server, and outlive a deletion and its Undo. */
   async prepareRecord(transaction, userId, program) {
     const origin = await transaction('programOrigins')
       .where({ userId, programId: program.id })
-      .first('source', 'assignedById');
+      .first('source', 'assignedById', 'assignedByName');
+    const storedProgram = await findRecord(transaction, programs, userId, program.id);
     return {
       createdAt: program.updatedAt,
       ...program,
+      days: fillDayDefaults(program.days, storedProgram?.days),
       source: 'manual',
       assignedById: null,
+      assignedByName: null,
       ...origin,
     };
   },
