@@ -1,0 +1,6 @@
+export { ExercisePicker } from './components/ExercisePicker';
+export { MuscleMap } from './components/MuscleMap';
+export { MuscleSetsCard } from './components/MuscleSetsCard';
+export { useExercises } from './hooks/useExercises';
+export { formatMuscles, MUSCLE_LABELS } from './utils/labels';
+export { countSetsByMuscle } from './utils/countSetsByMuscle';

@@ -1,0 +1,66 @@
+import difference from 'lodash/difference';
+import findKey from 'lodash/findKey';
+import { z } from 'zod';
+import { createNumberSchema, createTextSchema } from '../../../shared/utils/fieldSchemas';
+import { LIMITS } from '../../../shared/utils/limits';
+
+const DEFAULT_REST_SEC = 90;
+
+/** The combinations of `trackingType` and `loadType` that the form offers. */
+export const LOGGING_MODES = {
+  weight: { label: 'Weight and reps', trackingType: 'weight_reps', loadType: 'total' },
+  dumbbells: {
+    label: 'Weight per dumbbell',
+    trackingType: 'weight_reps',
+    loadType: 'per_dumbbell',
+  },
+  bodyweight: { label: 'Bodyweight', trackingType: 'bodyweight_reps', loadType: 'added' },
+  assisted: { label: 'Assisted', trackingType: 'bodyweight_reps', loadType: 'assistance' },
+  duration: { label: 'Time', trackingType: 'duration', loadType: 'none' },
+  distance: { label: 'Distance', trackingType: 'distance', loadType: 'none' },
+};
+
+function normalizeName(name) {
+  return name.toLowerCase().replace(/[\s-]+/g, ' ');
+}
+
+/** Returns the schema from form values to a `customExercises` record with an unused name. */
+export function createCustomExerciseSchema(usedNames) {
+  const isNameUnused = (name) => !usedNames.map(normalizeName).includes(normalizeName(name));
+  return z
+    .object({
+      name: createTextSchema(LIMITS.name, { requiredMessage: 'Enter a name' }).refine(
+        isNameUnused,
+        'An exercise with this name already exists',
+      ),
+      category: z.string('Choose a category'),
+      loggingMode: z.string(),
+      equipment: z.array(z.string()),
+      primaryMuscles: z.array(z.string()),
+      secondaryMuscles: z.array(z.string()),
+      defaultRestSec: createNumberSchema(LIMITS.restSec, { unit: 'seconds' }),
+      instructions: createTextSchema(LIMITS.notes),
+    })
+    .transform(({ loggingMode, ...fields }) => ({
+      ...fields,
+      secondaryMuscles: difference(fields.secondaryMuscles, fields.primaryMuscles),
+      trackingType: LOGGING_MODES[loggingMode].trackingType,
+      loadType: LOGGING_MODES[loggingMode].loadType,
+    }));
+}
+
+export function toCustomExerciseFormValues(exercise) {
+  const { trackingType = 'weight_reps', loadType } = exercise;
+  return {
+    name: exercise.name,
+    category: exercise.category ?? null,
+    loggingMode:
+      findKey(LOGGING_MODES, { trackingType, loadType }) ??
+      findKey(LOGGING_MODES, { trackingType }),
+    equipment: exercise.equipment ?? [],
+    primaryMuscles: exercise.primaryMuscles ?? [],
+    secondaryMuscles: exercise.secondaryMuscles ?? [],
+    defaultRestSec: String(exercise.defaultRestSec ?? DEFAULT_REST_SEC),
+    instructions: exercise.instructions ?? '',
+  };
+}

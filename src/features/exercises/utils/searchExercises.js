@@ -1,0 +1,95 @@
+import Fuse from 'fuse.js';
+import deburr from 'lodash/deburr';
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
+
+const SYNONYMS = new Map([
+  ['bb', 'barbell'],
+  ['bw', 'bodyweight'],
+  ['db', 'dumbbell'],
+  ['kb', 'kettlebell'],
+  ['calves', 'calf'],
+  ['flies', 'fly'],
+  ['flye', 'fly'],
+  ['flyes', 'fly'],
+]);
+const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
+const MIN_FUZZY_TOKEN_LENGTH = 4;
+const MAX_FUZZY_SCORE_GAP = 0.1;
+
+function toSingular(word) {
+  return word.replace(/(ch|sh|ss)es$/, '$1').replace(/(.[^s])s$/, '$1');
+}
+
+function tokenizeText(text) {
+  const plainText = deburr(text).toLowerCase().replace(/['’]/g, '');
+  const words = plainText.match(/[^\s\-–_.,;:/()+&]+/g) ?? [];
+  return words.map((word) => SYNONYMS.get(word) ?? toSingular(word));
+}
+
+/** Adds each adjacent pair as one token, so that "pullup" finds "Pull-Up". */
+function addCompoundTokens(tokens) {
+  return [...tokens, ...tokens.slice(1).map((token, index) => tokens[index] + token)];
+}
+
+function createIndexEntry(exercise) {
+  const { name, aliases, category, primaryMuscles, equipment } = exercise;
+  const phrases = [name, ...aliases].map(tokenizeText);
+  const nameTokens = addCompoundTokens(phrases[0]);
+  const aliasTokens = [...nameTokens, ...phrases.flat()];
+  const attributeText = [category, ...primaryMuscles, ...equipment].join(' ');
+  return {
+    exercise,
+    exactKeys: phrases.map((tokens) => tokens.join('')),
+    // Each scope includes the previous one. A match in a narrower scope ranks higher.
+    scopes: [nameTokens, aliasTokens, [...aliasTokens, ...tokenizeText(attributeText)]],
+  };
+}
+
+/** Returns the exercises in which each of `matchers` accepts a token, best match first. */
+function rankMatches(entries, matchers, exactKey) {
+  const matches = entries.flatMap(({ exercise, exactKeys, scopes }) => {
+    if (exactKeys.includes(exactKey)) return { exercise, rank: 0 };
+    const scopeIndex = scopes.findIndex((tokens) =>
+      matchers.every((isMatch) => tokens.some(isMatch)),
+    );
+    return scopeIndex < 0 ? [] : { exercise, rank: scopeIndex + 1 };
+  });
+  const sortKeys = ['rank', ({ exercise }) => -exercise.popularity, 'exercise.name.length'];
+  return sortBy(matches, sortKeys).map(({ exercise }) => exercise);
+}
+
+function createPrefixMatcher(queryToken) {
+  return (token) => token.startsWith(queryToken);
+}
+
+function createFuzzyMatcher(queryToken, vocabularyIndex) {
+  if (queryToken.length < MIN_FUZZY_TOKEN_LENGTH) return createPrefixMatcher(queryToken);
+  const results = vocabularyIndex.search(queryToken);
+  const closeResults = results.filter(
+    ({ score }) => score - results[0].score < MAX_FUZZY_SCORE_GAP,
+  );
+  const closeTokens = new Set(closeResults.map(({ item }) => item));
+  return (token) => closeTokens.has(token);
+}
+
+/**
+ * Returns `searchExercises(query)`. Words match by prefix in any order. When that finds nothing,
+ * fuse.js corrects each word against the distinct words, a far smaller input than every name.
+ */
+export function createExerciseSearch(exercises) {
+  const entries = exercises.map(createIndexEntry);
+  const getVocabularyIndex = once(
+    () => new Fuse([...new Set(entries.flatMap(({ scopes }) => scopes.at(-1)))], FUSE_OPTIONS),
+  );
+
+  return function searchExercises(query) {
+    const queryTokens = tokenizeText(query);
+    const exactKey = queryTokens.join('');
+    const prefixMatches = rankMatches(entries, queryTokens.map(createPrefixMatcher), exactKey);
+    if (prefixMatches.length > 0) return prefixMatches;
+
+    const matchers = queryTokens.map((token) => createFuzzyMatcher(token, getVocabularyIndex()));
+    return rankMatches(entries, matchers, exactKey);
+  };
+}

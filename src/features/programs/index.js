@@ -1,0 +1,2 @@
+export { useActiveProgram } from './hooks/usePrograms';
+export { estimateDurationMinutes } from './utils/estimateDurationMinutes';
