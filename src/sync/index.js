@@ -1,1 +1,2 @@
 export { useSyncNow, useSyncStatus } from './SyncProvider';
+export { useFailedEntries } from './useFailedEntries';

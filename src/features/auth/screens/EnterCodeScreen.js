@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { z } from 'zod';
 import { useApi } from '../../../api';
 import {
   Button,
@@ -13,15 +12,13 @@ import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { CodeField } from '../components/credentialFields';
 import { useAuthActions } from '../hooks/useAuthState';
 import { useRequestCode } from '../hooks/useRequestCode';
-import { codeSchema } from '../utils/schemas';
-
-const formSchema = z.object({ code: codeSchema });
+import { codeFormSchema } from '../utils/schemas';
 
 export function EnterCodeScreen({ route }) {
   const { email, isPasswordReset } = route.params;
   const api = useApi();
   const { signIn } = useAuthActions();
-  const { control, handleSubmit } = useSchemaForm(formSchema, { code: '' });
+  const { control, handleSubmit } = useSchemaForm(codeFormSchema, { code: '' });
   const requestCode = useRequestCode({
     onSuccess: () => showToast({ message: 'A new code is on its way' }),
   });

@@ -21,3 +21,5 @@ export const codeSchema = z
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export const codeFormSchema = z.object({ code: codeSchema });
