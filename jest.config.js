@@ -14,8 +14,8 @@ const UNTRANSPILED_PACKAGES = [
 // A zone far from UTC exposes a calendar day that is converted through Date.
 process.env.TZ = 'Pacific/Auckland';
 
-// Tests of pure functions do not depend on the platform, so they run once, without its preset.
-const PURE_TEST_PATTERN = '/utils/';
+// These directories do not depend on the platform, so their tests run once, without its preset.
+const PURE_TEST_PATTERN = 'src/(.*/)?(utils|storage|sync|api)/.*test[.]js$';
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
@@ -46,7 +46,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'pure',
       transform: { '\\.m?js$': 'babel-jest' },
-      testMatch: [`**${PURE_TEST_PATTERN}**/*.test.js`],
+      testRegex: PURE_TEST_PATTERN,
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
