@@ -48,6 +48,9 @@ export async function up(knex) {
       id text not null,
       note text not null,
       weight_unit text,
+      weight_step float8,
+      bar_weight float8,
+      rest_sec integer,
       updated_at timestamptz not null,
       primary key (user_id, id)
     );

@@ -102,4 +102,9 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Key' }
       note: { type: string, maxLength: 2000, default: '' }
       weightUnit: { type: string, enum: [kg, lb, null], nullable: true }
+      weightStep:
+        { type: number, minimum: 0.25, maximum: 50, nullable: true, description: In weightUnit. }
+      barWeight:
+        { type: number, minimum: 0, maximum: 100, nullable: true, description: In weightUnit. }
+      restSec: { type: integer, minimum: 0, maximum: 900, nullable: true }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }

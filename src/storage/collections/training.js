@@ -37,5 +37,5 @@ export const setEntries = {
 export const exerciseSettings = {
   getPath: ({ id }) => `/exercise-settings/${id}`,
   getPartitionKey: getSinglePartitionKey,
-  defaults: { note: '', weightUnit: null },
+  defaults: { note: '', weightUnit: null, weightStep: null, barWeight: null, restSec: null },
 };

@@ -1,7 +1,10 @@
 import { createNotFoundError } from '../../http/HttpError.js';
-import { findOwnerId, findRecord } from '../records/repository.js';
+import { getNextTimestamp } from '../records/getNextTimestamp.js';
+import { findOwnerId, findRecord, saveRecords, toRecord } from '../records/repository.js';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+// A phone looks for a session's sets in the session's month, so every set has its session's date.
 
 export const sessions = {
   name: 'sessions',
@@ -10,6 +13,19 @@ export const sessions = {
     date: session.startedAt.slice(0, DATE_LENGTH),
     ...session,
   }),
+
+  /** Moves the sets that the phone which changed the date has not moved, or has never seen. */
+  async updateRelatedRecords(transaction, userId, { id: sessionId, date }) {
+    const rows = await transaction(setEntries.name).where({ userId, sessionId }).whereNot({ date });
+    if (rows.length === 0) return;
+
+    const movedSets = rows.map((row) => ({
+      ...toRecord(row),
+      date,
+      updatedAt: getNextTimestamp(row.updatedAt),
+    }));
+    await saveRecords(transaction, setEntries, userId, movedSets);
+  },
 };
 
 /** A deleted session keeps its sets for Undo, so readers reach sets through their session. */
@@ -17,12 +33,14 @@ export const setEntries = {
   name: 'setEntries',
   path: '/set-entries',
   async prepareRecord(transaction, userId, setEntry) {
+    // Every write takes this lock later. Taking it now keeps the session's date from changing.
+    await transaction('users').where({ id: userId }).select('id').forNoKeyUpdate();
+    const session = await findRecord(transaction, sessions, userId, setEntry.sessionId);
+    if (session) return { ...setEntry, date: session.date };
+
     const ownerId = await findOwnerId(transaction, sessions, setEntry.sessionId);
     if (ownerId !== userId) throw createNotFoundError('sessionId', setEntry.sessionId);
-    if (setEntry.date) return setEntry;
-
-    const session = await findRecord(transaction, sessions, userId, setEntry.sessionId);
-    return { ...setEntry, date: session?.date ?? setEntry.updatedAt.slice(0, DATE_LENGTH) };
+    return { date: setEntry.updatedAt.slice(0, DATE_LENGTH), ...setEntry };
   },
 };
 
