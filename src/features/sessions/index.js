@@ -1,3 +1,8 @@
+export { PersonalRecordCards } from './components/PersonalRecordCards';
+export { SessionExerciseList } from './components/SessionExerciseList';
+export { SessionStats } from './components/SessionStats';
+export { SetFields } from './components/SetFields';
+export { SetRow } from './components/SetRow';
 export { useExerciseSetting, useExerciseSettings } from './hooks/useExerciseSettings';
 export {
   readSession,
@@ -6,8 +11,9 @@ export {
   useSession,
 } from './hooks/useSessions';
 export { usePersonalRecords, useTrainingSummary } from './hooks/useTrainingSummary';
+export { suggestDropWeightKg, suggestWarmUpSets } from './utils/derivedSets';
 export { describePersonalRecord } from './utils/describePersonalRecord';
-export { canEstimateOneRepMax, estimateOneRepMax, getEpleyFactor } from './utils/estimateOneRepMax';
+export { canEstimateOneRepMax, estimateOneRepMax } from './utils/estimateOneRepMax';
 export {
   formatDistance,
   formatFormCheck,
@@ -15,8 +21,19 @@ export {
   formatSet,
   getExerciseUnits,
 } from './utils/formatting';
+export { getLoading } from './utils/loading';
 export { parseRepsTarget } from './utils/parseRepsTarget';
 export { findPersonalRecords, findSessionRecords } from './utils/personalRecords';
-export { getExercise, groupSetsByExercise, isCountedSet, SET_TYPE_OPTIONS } from './utils/sets';
+export { applySetDraft, listSetFields, toSetDraft } from './utils/setFields';
+export {
+  countSetsByExercise,
+  findTopSet,
+  getExercise,
+  getSetMarker,
+  groupSetsByExercise,
+  isCountedSet,
+  SET_TYPE_OPTIONS,
+} from './utils/sets';
+export { suggestSet } from './utils/suggestSet';
 export { EMPTY_EXERCISE_SUMMARY } from './utils/trainingSummary';
-export { calculateSessionTotals, calculateVolumeKg } from './utils/volume';
+export { calculateSessionTotals, calculateSetVolumeKg, calculateVolumeKg } from './utils/volume';

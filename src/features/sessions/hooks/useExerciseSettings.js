@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import { useRecordQuery, useRecordStore, useRecordWriter } from '../../../storage';
 
-const DEFAULT_SETTING = { note: '', weightUnit: null, weightStep: null, restSec: null };
+const DEFAULT_SETTING = { note: '', weightUnit: null };
 
 /** Queries the user's settings by exercise id. An exercise that was never adjusted has none. */
 export function useExerciseSettings() {

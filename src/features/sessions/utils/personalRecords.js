@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import { canEstimateOneRepMax, estimateOneRepMax } from './estimateOneRepMax';
-import { getExercise, isCountedSet } from './sets';
+import { getExercise, getLoadKg, isCountedSet } from './sets';
 
 /**
  * @typedef {object} PersonalRecord
@@ -15,10 +15,6 @@ import { getExercise, isCountedSet } from './sets';
 
 // Weights converted from pounds by different apps differ in their last decimals.
 const TOLERANCE = 0.02;
-
-function getLoadKg({ weightKg }, { loadType }) {
-  return loadType === 'assistance' ? -weightKg : weightKg;
-}
 
 /** The value of a set for each record type, or null where the type does not apply. */
 const MEASURES = {

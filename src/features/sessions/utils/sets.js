@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
@@ -56,4 +57,24 @@ export function joinCompletedSessions(sessions, setEntries) {
     session,
     sets: sortSets(setsBySessionId[session.id]),
   }));
+}
+
+/** Returns `{ exercise, setCount }` for each exercise among the counted `sets`. */
+export function countSetsByExercise(sets, exercisesById) {
+  return Object.entries(countBy(sets.filter(isCountedSet), 'exerciseId')).map(([id, setCount]) => ({
+    exercise: getExercise(exercisesById, id),
+    setCount,
+  }));
+}
+
+/** Returns the hardest of one exercise's `sets`: by load, then by amount. */
+export function findTopSet(sets, exercise) {
+  const getLoad = (set) => getLoadKg(set, exercise);
+  const getAmount = ({ reps, distanceM, durationSec }) => reps || distanceM || durationSec || 0;
+  return sortBy(sets, [isCountedSet, getLoad, getAmount]).at(-1);
+}
+
+/** Returns the set's weight with a sign that makes more harder, so assistance is negative. */
+export function getLoadKg({ weightKg }, { loadType }) {
+  return loadType === 'assistance' ? -weightKg : weightKg;
 }
