@@ -8,6 +8,7 @@ import { startServer } from '../src/startServer.js';
 import { createDevRoutes } from './createDevRoutes.js';
 import { createFakeLanguageModel } from './createFakeLanguageModel.js';
 import { getDatabaseUrl, prepareDatabase } from './databases.js';
+import { seedSampleProducts } from './seedSampleProducts.js';
 import { startMailInbox } from './startMailInbox.js';
 
 const PREFLIGHT_CACHE_SEC = 3600;
@@ -29,6 +30,7 @@ export async function startDevServer({ databaseName, dataDirectory, port }) {
   const dependencies = await createDependencies(config);
   dependencies.logger.level = 'warn';
   dependencies.languageModel ??= createFakeLanguageModel();
+  await seedSampleProducts(dependencies.database);
 
   const app = express()
     .use(cors({ exposedHeaders: '*', maxAge: PREFLIGHT_CACHE_SEC }))

@@ -51,6 +51,19 @@ paths:
       responses: *nutritionTargetResponses
 
 schemas:
+  Grams: { type: number, minimum: 1, maximum: 5000 }
+  MealKcal: { type: number, minimum: 0, maximum: 50000 }
+  MacroGrams: { type: number, minimum: 0, maximum: 5000 }
+  Barcode: { type: string, pattern: '^[0-9]{6,14}$', maxLength: 14, nullable: true }
+
+  Portion:
+    type: object
+    additionalProperties: false
+    required: [label, grams]
+    properties:
+      label: { type: string, minLength: 1, maxLength: 100, example: 1 cup }
+      grams: { $ref: '#/schemas/Grams' }
+
   Meal:
     type: object
     additionalProperties: false
@@ -61,13 +74,27 @@ schemas:
       slot: { type: string, enum: [breakfast, lunch, dinner, snack] }
       name: { type: string, maxLength: 200, minLength: 1 }
       grams: { type: number, minimum: 1, maximum: 5000, nullable: true }
-      kcal: { type: number, minimum: 0, maximum: 50000 }
-      proteinG: { type: number, minimum: 0, maximum: 5000 }
-      carbsG: { type: number, minimum: 0, maximum: 5000 }
-      fatG: { type: number, minimum: 0, maximum: 5000 }
+      kcal: { $ref: '#/schemas/MealKcal' }
+      proteinG: { $ref: '#/schemas/MacroGrams' }
+      carbsG: { $ref: '#/schemas/MacroGrams' }
+      fatG: { $ref: '#/schemas/MacroGrams' }
       source: { type: string, enum: [photo, barcode, search, manual] }
       photoKey: { type: string, maxLength: 100, nullable: true }
       aiEstimated: { type: boolean, default: false }
+      basis:
+        description: The original amounts, from which a changed portion is scaled.
+        type: object
+        nullable: true
+        additionalProperties: false
+        required: [grams, kcal, proteinG, carbsG, fatG]
+        properties:
+          grams: { $ref: '#/schemas/Grams' }
+          kcal: { $ref: '#/schemas/MealKcal' }
+          proteinG: { $ref: '#/schemas/MacroGrams' }
+          carbsG: { $ref: '#/schemas/MacroGrams' }
+          fatG: { $ref: '#/schemas/MacroGrams' }
+      portions: { type: array, maxItems: 5, items: { $ref: '#/schemas/Portion' }, nullable: true }
+      loggedAt: { $ref: './common.yaml#/schemas/NullableInstant' }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }
 
   Per100g:
@@ -86,9 +113,10 @@ schemas:
     required: [name, per100g, updatedAt]
     properties:
       id: { $ref: './common.yaml#/schemas/Uuid' }
-      barcode: { type: string, maxLength: 14, nullable: true }
+      barcode: { $ref: '#/schemas/Barcode' }
       name: { type: string, maxLength: 200, minLength: 1 }
       per100g: { $ref: '#/schemas/Per100g' }
+      portions: { type: array, maxItems: 5, items: { $ref: '#/schemas/Portion' }, default: [] }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }
 
   NutritionTarget:

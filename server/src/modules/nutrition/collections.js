@@ -1,4 +1,13 @@
-export const meals = { name: 'meals', path: '/meals' };
+import { resolvePhotoKey } from '../media/service.js';
+
+export const meals = {
+  name: 'meals',
+  path: '/meals',
+  prepareRecord: async (transaction, userId, meal) => ({
+    ...meal,
+    photoKey: await resolvePhotoKey(transaction, userId, meal.photoKey),
+  }),
+};
 
 export const customFoods = { name: 'customFoods', path: '/foods' };
 

@@ -1,0 +1,20 @@
+import { createReadStream } from 'node:fs';
+import { compose } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+/**
+ * Yields the lines of the file at `path`, decompressing a `.gz` file. Unlike node:readline, it
+ * does not break at U+2028, which JSON strings may hold, and it rejects when the stream fails.
+ */
+export async function* readLines(path) {
+  const fileStream = createReadStream(path);
+  const byteStream = path.endsWith('.gz') ? compose(fileStream, createGunzip()) : fileStream;
+  const decoder = new TextDecoder();
+  let partialLine = '';
+  for await (const chunk of byteStream) {
+    const lines = (partialLine + decoder.decode(chunk, { stream: true })).split('\n');
+    partialLine = lines.pop();
+    yield* lines;
+  }
+  yield partialLine;
+}
