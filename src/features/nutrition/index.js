@@ -1,2 +1,3 @@
+export { TodayNutritionCard } from './components/TodayNutritionCard';
+export { useNutritionTarget, useSaveNutritionTarget } from './hooks/useNutritionTarget';
 export { calculateTargets, SAFEGUARD_MESSAGES } from './utils/calculateTargets';
-export const TodayNutritionCard = () => null;

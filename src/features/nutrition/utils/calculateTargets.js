@@ -8,9 +8,9 @@ const ACTIVITY_FACTORS = {
 };
 const GOAL_ADJUSTMENTS = { fat_loss: -0.2, muscle_gain: 0.1, strength: 0, general_fitness: 0 };
 const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
-const PROTEIN_G_PER_KG = 1.8;
-const FAT_ENERGY_FRACTION = 0.25;
-const MIN_TARGET_KCAL = 1200;
+export const PROTEIN_G_PER_KG = 1.8;
+export const FAT_ENERGY_FRACTION = 0.25;
+export const MIN_TARGET_KCAL = 1200;
 const MIN_DEFICIT_AGE_YEARS = 18;
 const MIN_DEFICIT_BMI = 18.5;
 
@@ -58,4 +58,8 @@ export function calculateTargets(inputs) {
     goalAdjustment,
     safeguards: [deficitSafeguard, adjustedKcal < MIN_TARGET_KCAL && 'minimumKcal'].filter(Boolean),
   };
+}
+
+export function calculateMacroKcal({ proteinG, carbsG, fatG }) {
+  return proteinG * KCAL_PER_GRAM.protein + carbsG * KCAL_PER_GRAM.carbs + fatG * KCAL_PER_GRAM.fat;
 }

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+import { IconButton, ListRow, Row, SectionHeader } from '../../../../shared/components';
+import { colors, spacing } from '../../../../shared/theme';
+import { formatNumber } from '../../../../shared/utils/numbers';
+import { formatGrams } from '../../utils/nutrients';
+
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** Returns "105 kcal · 1 medium · 118 g". */
+function formatServing({ kcal, grams, portions }) {
+  const portionLabel = portions?.find((portion) => portion.grams === grams)?.label;
+  return [`${formatNumber(kcal)} kcal`, portionLabel, grams && formatGrams(grams)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function SearchResultRow({ draft, isLogged, onPress, onAdd }) {
+  const servingText = formatServing(draft);
+  return (
+    <Row style={styles.row}>
+      <ListRow
+        label={`${draft.name}: ${servingText}`}
+        title={draft.name}
+        metric={servingText}
+        accessory={isLogged ? <Check size={18} color={colors.green} /> : null}
+        onPress={onPress}
+        style={styles.details}
+      />
+      <IconButton icon={Plus} label={`Add ${draft.name}`} haptic="success" onPress={onAdd} />
+    </Row>
+  );
+}
+
+/** Lists `sections` from `useFoodSearch`. A food among `loggedMeals` has a check mark. */
+export function SearchResultList({ sections, loggedMeals, footer, onSelect, onAdd }) {
+  const items = sections.flatMap(({ title, results }) => [
+    { key: title, title },
+    ...results.map((result, index) => ({ key: `${title}/${index}`, result })),
+  ]);
+
+  function renderItem({ item: { title, result } }) {
+    if (!result) return <SectionHeader title={title} />;
+    return (
+      <SearchResultRow
+        draft={result.draft}
+        isLogged={loggedMeals.some(({ name }) => name === result.draft.name)}
+        onPress={() => onSelect(result)}
+        onAdd={() => onAdd(result.draft)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ result }) => (result ? 'result' : 'header')}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  details: { flex: 1 },
+});
