@@ -1,1 +1,2 @@
-export const ResumeWorkoutBar = () => null;
+export { ResumeWorkoutBar } from './components/ResumeWorkoutBar';
+export { StartWorkoutButton } from './components/StartWorkoutButton';

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { Card, IconButton, Stack, Text, Touchable } from '../../../shared/components';
+import { applyOpacity, spacing } from '../../../shared/theme';
+import { MuscleMap } from '../../exercises';
+import { formatSet } from '../../sessions';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useWorkoutStore } from '../hooks/useWorkoutStore';
+import { formatSetPosition } from '../utils/labels';
+import { buildCompletion } from '../utils/resolveItem';
+import { isPending } from '../utils/selectors';
+import { completeSet, selectSet } from '../utils/setTransitions';
+import { DOUBLE_TAP_INTERVAL_MS } from './WorkoutFooter';
+
+const MAP_HEIGHT = 76;
+
+/** The set after the rest. A tap opens its card, and the check logs it without ending the rest first. */
+export function UpNextCard({ resolvedSet, accent, isCompact }) {
+  const { applyTransition } = useWorkoutStore();
+  const { set, item, exercise, values, units, isValid } = resolvedSet;
+  const setText = formatSet(values, exercise, units);
+  const isSettled = useDebouncedValue(set.id, DOUBLE_TAP_INTERVAL_MS, null) === set.id;
+  // The muscle map has hundreds of paths, so it mounts after the timer has been painted.
+  const mappedExercise = useDebouncedValue(exercise, DOUBLE_TAP_INTERVAL_MS, null);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={`Up next: ${exercise.name}, ${setText}`}
+        onPress={() => applyTransition(selectSet, set.id)}
+        style={styles.summary}
+      >
+        <Stack gap="none" isFlexible>
+          <Text variant="label" numberOfLines={1}>
+            Next · {formatSetPosition(set, item)}
+          </Text>
+          <Text variant={isCompact ? 'subheading' : 'heading'} numberOfLines={2}>
+            {exercise.name}
+          </Text>
+          <Text variant="metric">{setText}</Text>
+        </Stack>
+        {!isCompact && (
+          <View aria-hidden style={styles.map}>
+            {mappedExercise && (
+              <MuscleMap
+                primaryMuscles={mappedExercise.primaryMuscles}
+                secondaryMuscles={mappedExercise.secondaryMuscles}
+                color={accent}
+                height={MAP_HEIGHT}
+              />
+            )}
+          </View>
+        )}
+      </Touchable>
+      {isPending(set) && isValid && (
+        <IconButton
+          icon={Check}
+          label="Log next set"
+          color={accent}
+          haptic="impact"
+          disabled={!isSettled}
+          isPlain
+          onPress={() => applyTransition(completeSet, buildCompletion(resolvedSet), Date.now())}
+          style={{ backgroundColor: applyOpacity(accent, 0.14) }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  map: { minWidth: MAP_HEIGHT, height: MAP_HEIGHT },
+});
