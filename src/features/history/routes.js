@@ -1,1 +1,6 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'SessionDetail',
+    getComponent: () => require('./screens/SessionDetailScreen').SessionDetailScreen,
+  },
+];

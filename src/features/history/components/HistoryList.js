@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader, Skeleton } from '../../../shared/components';
+import { spacing } from '../../../shared/theme';
+import { formatDay } from '../../../shared/utils/days';
+import { formatCount } from '../../../shared/utils/numbers';
+import { usePagedRecords } from '../../../storage';
+import { useExercises } from '../../exercises';
+import { useUnits } from '../../profile';
+import { buildHistoryRows } from '../utils/historyRows';
+import { NoSessionsState } from './NoSessionsState';
+import { SessionCard } from './SessionCard';
+
+// A new session appears at the top, and must not be inserted above the visible rows.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+/** Past sessions by month. It fills a non-scrolling Screen, and `header` scrolls with it. */
+export function HistoryList({ header }) {
+  const units = useUnits();
+  const { exercisesById } = useExercises();
+  const { records: sessions, loadMore } = usePagedRecords('sessions');
+  const rows = useMemo(() => buildHistoryRows(sessions ?? []), [sessions]);
+
+  function renderRow({ item: row }) {
+    if (row.type === 'session') {
+      return <SessionCard session={row.session} exercisesById={exercisesById} units={units} />;
+    }
+    return (
+      <View style={styles.section}>
+        <SectionHeader
+          title={formatDay(row.firstDay, 'MMMM YYYY')}
+          detail={formatCount(row.sessionCount, 'workout')}
+        />
+      </View>
+    );
+  }
+
+  const emptyContent = sessions ? (
+    <NoSessionsState
+      icon={CalendarDays}
+      title="No workouts yet"
+      message="Finish a workout and it appears here, or bring your history with you."
+    />
+  ) : (
+    <Skeleton heights={[84, 84, 84]} style={styles.section} />
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyContent}
+      onEndReached={sessions && loadMore}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  section: { paddingTop: spacing.md },
+});

@@ -1,0 +1,2 @@
+export { HistoryList } from './components/HistoryList';
+export { ProgressOverview } from './components/ProgressOverview';

@@ -1,0 +1,48 @@
+import max from 'lodash/max';
+import pick from 'lodash/pick';
+import moment from 'moment';
+import { countDaysBetween } from '../../../shared/utils/days';
+
+const MINUTE_MS = 60_000;
+const COPIED_SET_FIELDS = [
+  'exerciseId',
+  'exerciseIndex',
+  'supersetGroup',
+  'weightKg',
+  'reps',
+  'durationSec',
+  'distanceM',
+];
+const NEW_SET_FIELDS = { type: 'working', rpe: null, notes: '' };
+
+export function getDurationMinutes({ startedAt, endedAt }) {
+  return Math.max(
+    1,
+    Math.round((Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / MINUTE_MS),
+  );
+}
+
+/** Returns the fields that move `session` to `date` at the same time of day. */
+export function rescheduleSession(session, { date, durationMinutes }) {
+  const start = moment(session.startedAt).add(countDaysBetween(session.date, date), 'days');
+  const isSameDuration = session.endedAt && durationMinutes === getDurationMinutes(session);
+  const durationMs = isSameDuration
+    ? Date.parse(session.endedAt) - Date.parse(session.startedAt)
+    : durationMinutes * MINUTE_MS;
+  return {
+    date,
+    startedAt: start.toISOString(),
+    endedAt: new Date(start.valueOf() + durationMs).toISOString(),
+  };
+}
+
+/** Returns an unsaved set that repeats `lastSet`. */
+export function buildFollowingSet(lastSet) {
+  return { ...pick(lastSet, COPIED_SET_FIELDS), ...NEW_SET_FIELDS, index: lastSet.index + 1 };
+}
+
+/** Returns an unsaved first set of `exerciseId`, placed after the session's `sets`. */
+export function buildFirstSet(exerciseId, sets) {
+  const exerciseIndex = (max(sets.map((set) => set.exerciseIndex)) ?? -1) + 1;
+  return { ...NEW_SET_FIELDS, exerciseId, exerciseIndex, index: 0, weightKg: 0, reps: 0 };
+}
