@@ -1,18 +1,16 @@
-import capitalize from 'lodash/capitalize';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
-import { EQUIPMENT_LABELS } from '../../profile';
 import { CATEGORY_LABELS, formatMuscles } from '../utils/labels';
 import { CATEGORY_STYLES } from './categoryStyles';
+import { formatEquipment } from './formatEquipment';
 
 function describeExercise({ category, primaryMuscles, equipment }) {
   const muscleText = formatMuscles(primaryMuscles) || CATEGORY_LABELS[category];
-  const equipmentText = capitalize(equipment.map((item) => EQUIPMENT_LABELS[item]).join(', '));
-  return `${muscleText} · ${equipmentText || 'No equipment'}`;
+  return `${muscleText} · ${formatEquipment(equipment)}`;
 }
 
 /** With `isSelected` set, the row is a checkbox. */
