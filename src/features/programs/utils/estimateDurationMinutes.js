@@ -1,16 +1,27 @@
 import sumBy from 'lodash/sumBy';
+import { parseRepsTarget } from '../../sessions';
+import { isLinkedToNext } from './programItems';
 
 const DEFAULT_REST_SEC = 90;
-const SET_DURATION_SEC = 45;
-const SETUP_DURATION_SEC = 90;
+const REPS_SET_DURATION_SEC = 45;
+const SETUP_DURATION_SEC = 150;
+const PACE_SEC_PER_M = 0.36;
 const ROUNDING_MINUTES = 5;
 
-/** Returns the time that the program `items` take, to the nearest five minutes. */
+function estimateSetDurationSec(repsTarget) {
+  const target = parseRepsTarget(repsTarget);
+  if (target?.field === 'durationSec') return target.max;
+  if (target?.field === 'distanceM') return target.max * PACE_SEC_PER_M;
+  return REPS_SET_DURATION_SEC;
+}
+
+/** Returns the time that the program `items` take, rounded to five minutes. */
 export function estimateDurationMinutes(items) {
-  const durationSec = sumBy(
-    items,
-    ({ sets, restSec }) =>
-      SETUP_DURATION_SEC + sets * (SET_DURATION_SEC + (restSec ?? DEFAULT_REST_SEC)),
-  );
-  return Math.ceil(durationSec / 60 / ROUNDING_MINUTES) * ROUNDING_MINUTES;
+  const durationSec = sumBy([...items.entries()], ([index, { sets, repsTarget, restSec }]) => {
+    // A superset rests only after its last exercise.
+    const restCount = isLinkedToNext(items, index) ? 0 : sets - 1;
+    const totalRestSec = restCount * (restSec ?? DEFAULT_REST_SEC);
+    return SETUP_DURATION_SEC + sets * estimateSetDurationSec(repsTarget) + totalRestSec;
+  });
+  return Math.round(durationSec / 60 / ROUNDING_MINUTES) * ROUNDING_MINUTES;
 }

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import {
+  Button,
+  DetailHeader,
+  DiscardGuard,
+  Screen,
+  showToast,
+  TextField,
+} from '../../../shared/components';
+import { LIMITS } from '../../../shared/utils/limits';
+import { useProgramDraft } from '../hooks/useProgramDraft';
+import { finalizeDraft, findDraftError } from '../utils/programDraft';
+import { WeekCountField } from './WeekCountField';
+import { WeekEditor } from './WeekEditor';
+import { WeekPager } from './WeekPager';
+
+/**
+ * A whole screen that edits a copy of `program`, or a new program without one. It stores nothing.
+ *
+ * @param props.onSave Receives the edited program, in which every remaining day keeps its id. If it
+ *   resolves to a truthy value the screen closes; otherwise the draft stays open.
+ * @param props.lockedDayIds Completed days, which cannot be changed or removed.
+ * @param props.children Further controls, shown above the weeks.
+ */
+export function ProgramEditor({
+  program,
+  lockedDayIds = [],
+  initialWeek = 1,
+  saveLabel = 'Save program',
+  onSave,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { draft, isDirty, updateDraft, setDays } = useProgramDraft(program);
+  const [selectedWeek, setSelectedWeek] = useState(initialWeek);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const week = Math.min(selectedWeek, draft.weeks);
+  const error = findDraftError(draft);
+  const lockedWeeks = draft.days
+    .filter(({ id }) => lockedDayIds.includes(id))
+    .map((day) => day.week);
+
+  // Leaving waits for the render in which DiscardGuard is released.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function saveDraft() {
+    setHasSubmitted(true);
+    if (error) {
+      setSelectedWeek(error.week ?? week);
+      showToast({ message: error.message, isError: true });
+    } else if (await onSave(finalizeDraft(draft, randomUUID))) {
+      showToast({ message: 'Program saved' });
+      setIsSaved(true);
+    }
+  }
+
+  return (
+    <Screen
+      header={<DetailHeader title={program ? 'Edit program' : 'New program'} />}
+      footer={<Button label={saveLabel} onPress={saveDraft} />}
+    >
+      <TextField
+        label="Program name"
+        placeholder="Push, pull, legs"
+        value={draft.title}
+        onChangeText={(title) => updateDraft({ title })}
+        errorMessage={hasSubmitted && error?.field === 'title' ? error.message : undefined}
+        maxLength={LIMITS.name.maxLength}
+        autoCapitalize="words"
+      />
+      <WeekCountField
+        weekCount={draft.weeks}
+        minWeekCount={Math.max(LIMITS.programWeeks.min, ...lockedWeeks)}
+        onChange={(weeks) => updateDraft({ weeks })}
+      />
+      {children}
+      <WeekPager program={draft} week={week} onChange={setSelectedWeek} />
+      <WeekEditor draft={draft} week={week} lockedDayIds={lockedDayIds} onChange={setDays} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { ListCard, SwitchRow } from '../../../shared/components';
+import { ProgramEditor } from '../components/ProgramEditor';
+import { ProgramFallbackScreen } from '../components/ProgramFallbackScreen';
+import { useProgramActions } from '../hooks/useProgramActions';
+import { useActiveProgram, useProgramProgress } from '../hooks/usePrograms';
+
+function NewProgramEditor() {
+  const { data: activeProgram } = useActiveProgram();
+  const { saveProgram } = useProgramActions();
+  const [shouldActivate, setShouldActivate] = useState(true);
+  const activationText = activeProgram ? `Archives ${activeProgram.title}` : 'Shows it on Today';
+
+  function saveNewProgram(program) {
+    const status = shouldActivate ? 'active' : 'archived';
+    return saveProgram(program, { status, createdAt: new Date().toISOString() });
+  }
+
+  return (
+    <ProgramEditor onSave={saveNewProgram}>
+      <ListCard>
+        <SwitchRow
+          title="Start it now"
+          subtitle={shouldActivate ? activationText : 'Keeps it in All programs for later'}
+          isOn={shouldActivate}
+          onChange={setShouldActivate}
+        />
+      </ListCard>
+    </ProgramEditor>
+  );
+}
+
+function StoredProgramEditor({ programId, week }) {
+  const { data: progress, isPending } = useProgramProgress(programId);
+  const { saveProgram } = useProgramActions();
+  if (!progress) return <ProgramFallbackScreen isPending={isPending} />;
+
+  const { program, nextDay, sessionsByDayId } = progress;
+  return (
+    <ProgramEditor
+      program={program}
+      lockedDayIds={Object.keys(sessionsByDayId)}
+      initialWeek={week ?? nextDay?.week}
+      // The status can change on another phone while the editor is open.
+      onSave={(editedProgram) => saveProgram(editedProgram, { status: program.status })}
+    />
+  );
+}
+
+/** Edits the program `programId`, opening at `week`. Without params it creates a program. */
+export function ProgramEditorScreen({ route: { params } }) {
+  return params?.programId ? <StoredProgramEditor {...params} /> : <NewProgramEditor />;
+}
