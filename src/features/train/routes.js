@@ -1,1 +1,6 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'ProgramDay',
+    getComponent: () => require('./screens/ProgramDayScreen').ProgramDayScreen,
+  },
+];
