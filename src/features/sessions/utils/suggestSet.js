@@ -74,7 +74,7 @@ function progressReps({ exercise, target, rpeTarget, lastSets, loading }, { weig
   const requiredReps = effort === 'low' ? min : max;
   if (harderWeight !== null && lastSets.every((set) => set.reps >= requiredReps)) {
     const reason = effort === 'low' ? REASONS.lowEffort : REASONS.rangeCompleted;
-    return { weight: harderWeight, reps: min, reason };
+    return { weight: harderWeight, previousWeight: weight, reps: min, reason };
   }
   return reps < max
     ? { weight, reps: reps + 1, reason: REASONS.extraRep }
@@ -99,15 +99,16 @@ function suggestAtFullLoad(options) {
   return { weight: lastValues.weight, [target.field]: amount, reason: REASONS.targetAmount };
 }
 
-/** Where the weight cannot go down, one rep fewer gives the lower effort. */
+/** Where scaling leaves the weight as it is, a step up is withdrawn, or else one rep is removed. */
 function reduceLoad(suggestion, { exercise, loading, loadFactor }) {
+  const { weight, previousWeight, reps } = suggestion;
   const isAssisted = exercise.loadType === 'assistance';
-  const weight = isAssisted
-    ? suggestion.weight
-    : scaleWeight(suggestion.weight, loadFactor, loading);
-  const shouldRemoveRep = weight === suggestion.weight && suggestion.reps > 1;
-  const reps = shouldRemoveRep ? suggestion.reps - 1 : suggestion.reps;
-  return { ...suggestion, weight, reps, reason: REASONS.reducedLoad };
+  const scaledWeight = isAssisted ? weight : scaleWeight(weight, loadFactor, loading);
+  const reducedSuggestion = { ...suggestion, reason: REASONS.reducedLoad };
+
+  if (scaledWeight < weight) return { ...reducedSuggestion, weight: scaledWeight };
+  if (previousWeight) return { ...reducedSuggestion, weight: previousWeight };
+  return { ...reducedSuggestion, reps: reps > 1 ? reps - 1 : reps };
 }
 
 /**

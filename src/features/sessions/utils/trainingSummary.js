@@ -1,13 +1,21 @@
 import groupBy from 'lodash/groupBy';
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
+import property from 'lodash/property';
 import union from 'lodash/union';
 import { getMonth } from '../../../shared/utils/days';
+import { estimateOneRepMax } from './estimateOneRepMax';
 import { isRecordCandidate } from './personalRecords';
 import { joinCompletedSessions } from './sets';
 
 const MAX_RECENT_MONTH_COUNT = 12;
-const AMOUNT_FIELDS = ['reps', 'durationSec', 'distanceM'];
+// A set of more than 12 reps has no one-rep max, so more reps do not imply a better estimate.
+const SET_MEASURES = [
+  property('reps'),
+  property('durationSec'),
+  property('distanceM'),
+  estimateOneRepMax,
+];
 
 /**
  * What one exercise's completed sessions reduce to.
@@ -26,8 +34,8 @@ function pickValues({ weightKg, reps, rpe, durationSec, distanceM }) {
 
 function isBestAtWeight(set, bestSets) {
   const sameWeightSets = bestSets.filter(({ weightKg }) => weightKg === set.weightKg);
-  return AMOUNT_FIELDS.some((field) =>
-    sameWeightSets.every((other) => set[field] > (other[field] ?? 0)),
+  return SET_MEASURES.some((measureSet) =>
+    sameWeightSets.every((other) => measureSet(set) > (measureSet(other) ?? 0)),
   );
 }
 

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createTestServer } from './support/createTestServer.js';
+import { buildSession, buildSetEntry } from './support/factories.js';
+
+const MOVED_SESSION = buildSession({ date: '2026-12-30', updatedAt: '2027-01-08T12:00:00.000Z' });
+
+const server = await createTestServer();
+
+async function createUserWithSession() {
+  const { api } = await server.createUser();
+  const sessionId = randomUUID();
+  await api.put(`/sessions/${sessionId}`).send(buildSession());
+
+  async function listSets() {
+    const { changes } = (await api.get('/sync/changes')).body;
+    return changes
+      .filter(({ collection }) => collection === 'setEntries')
+      .map(({ record }) => record);
+  }
+
+  return {
+    listSets,
+    moveSession: () => api.put(`/sessions/${sessionId}`).send(MOVED_SESSION),
+    saveSet: ({ id = randomUUID(), ...fields } = {}) =>
+      api
+        .put(`/set-entries/${id}`)
+        .send(buildSetEntry({ sessionId, date: '2027-01-08', ...fields })),
+  };
+}
+
+test('moving a session to another month moves its sets', async () => {
+  const { saveSet, moveSession, listSets } = await createUserWithSession();
+  await saveSet();
+
+  await moveSession();
+
+  expect(await listSets()).toMatchObject([{ date: '2026-12-30' }]);
+});
+
+test("a set that arrives after the move takes the session's new date", async () => {
+  const { saveSet, moveSession } = await createUserWithSession();
+  await moveSession();
+
+  const response = await saveSet();
+
+  expect(response.body.date).toBe('2026-12-30');
+});
+
+test('an offline edit of a set survives the move', async () => {
+  const { saveSet, moveSession, listSets } = await createUserWithSession();
+  const { id } = (await saveSet()).body;
+  await moveSession();
+
+  await saveSet({ id, reps: 9, updatedAt: '2027-01-08T11:00:00.000Z' });
+
+  expect(await listSets()).toMatchObject([{ date: '2026-12-30', reps: 9 }]);
+});
+
+test('sets written concurrently with the move all take the new date', async () => {
+  const { saveSet, moveSession, listSets } = await createUserWithSession();
+
+  await Promise.all([saveSet(), moveSession(), saveSet(), saveSet()]);
+
+  expect((await listSets()).map(({ date }) => date)).toEqual(Array(3).fill('2026-12-30'));
+});
