@@ -46,7 +46,16 @@ paths:
             application/json: { schema: { $ref: './auth.yaml#/schemas/TokenPair' } }
         default: { $ref: './common.yaml#/responses/Problem' }
 
-  export: {}
+  export:
+    get:
+      operationId: exportAccount
+      summary: Streams a ZIP file with every record and photo
+      responses:
+        '200':
+          description: Success
+          content:
+            application/zip: { schema: { type: string, format: binary } }
+        default: { $ref: './common.yaml#/responses/Problem' }
 
 schemas:
   Account:

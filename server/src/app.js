@@ -40,12 +40,19 @@ const ROUTE_FACTORIES = [
   createImportRoutes,
 ];
 
+// A phone's HTTP cache would otherwise keep health data on disk after sign-out.
+function preventCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
 /** @param dependencies `{ config, database, mailer, languageModel, mediaStore, logger }` */
 export function createApp(dependencies) {
   const { config, logger = createLogger() } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(preventCaching);
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   app.use(createAuthentication(dependencies));
   app.use(

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendArchive } from './export/sendArchive.js';
 import { changePassword, deleteAccount, toAccount, verifyEmail } from './service.js';
 
 export function createAccountRoutes(dependencies) {
@@ -7,6 +8,8 @@ export function createAccountRoutes(dependencies) {
   router.get('/account', ({ user }, response) => {
     response.json(toAccount(user));
   });
+
+  router.get('/account/export', ({ user }, response) => sendArchive(dependencies, user, response));
 
   router.delete('/account', async ({ user }, response) => {
     await deleteAccount(dependencies, user.id);

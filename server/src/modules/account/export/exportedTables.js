@@ -1,0 +1,16 @@
+import { COLLECTIONS } from '../../records/collections.js';
+
+function selectOwnRows(table) {
+  return (database, userId) => database(table).where({ userId });
+}
+
+/** For each exported table, a function that returns the query of one user's rows. */
+export const EXPORTED_TABLES = {
+  ...Object.fromEntries(COLLECTIONS.map(({ name }) => [name, selectOwnRows(name)])),
+
+  // The sets of a deleted session are stored only for its Undo.
+  setEntries: (database, userId) =>
+    database('setEntries')
+      .where({ userId })
+      .whereIn('sessionId', database('sessions').where({ userId }).select('id')),
+};
