@@ -1,0 +1,100 @@
+import maxBy from 'lodash/maxBy';
+import mean from 'lodash/mean';
+import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
+import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
+import { getCenteredRegion, isSamePerson, smoothRegion } from './regions';
+
+const BRIGHTNESS_INPUT = { sizePx: 16, normalizationMin: 0 };
+const CONFIDENT_PRESENCE = 0.95;
+const REGION_TIMEOUT_MS = 500;
+const RECOVERY_INTERVAL_MS = 200;
+const SEARCH_INTERVAL_MS = 1000;
+const SWITCH_SCORE_RATIO = 1.25;
+const OUT_OF_POSTURE_WEIGHT = 0.4;
+
+/**
+ * Follows one person through the frames that `readFrameRegion(region, sizePx, normalizationMin)`
+ * supplies. Until `target.isLocked()`, it moves to whoever is larger, nearer the centre and
+ * `target.isInPosture(pose)`.
+ */
+export function createPoseTracker({ readFrameRegion, models, aspectRatio, target }) {
+  const outerRegion = getCenteredRegion(aspectRatio, Math.max(aspectRatio, 1));
+  const innerRegion = getCenteredRegion(aspectRatio, Math.min(aspectRatio, 1));
+  let trackedRegion = null;
+  let trackedMs = -Infinity;
+  let recoveryMs = -Infinity;
+  let searchMs = -Infinity;
+
+  function readInput(region, { sizePx, normalizationMin }) {
+    return readFrameRegion(region, sizePx, normalizationMin);
+  }
+
+  async function estimatePose(region) {
+    return decodeLandmarks(await models.runLandmarks(readInput(region, LANDMARK_INPUT)), region);
+  }
+
+  async function detectPose(isRegionAllowed) {
+    const outputs = await models.runDetector(readInput(outerRegion, DETECTOR_INPUT));
+    const detection = maxBy(
+      decodeDetections(outputs, outerRegion).filter(({ region }) => isRegionAllowed(region)),
+      'scoreLogit',
+    );
+    return detection ? estimatePose(detection.region) : null;
+  }
+
+  /** A body seen along its axis has no usable rotation, and an upright crop then tracks better. */
+  async function followPerson(timestampMs) {
+    const estimate = await estimatePose(trackedRegion);
+    if (estimate?.presence >= CONFIDENT_PRESENCE) return estimate;
+
+    if (timestampMs - recoveryMs >= RECOVERY_INTERVAL_MS) {
+      recoveryMs = timestampMs;
+      const uprightRegion = { ...trackedRegion, rotation: 0 };
+      const uprightEstimate = await estimatePose(uprightRegion);
+      if (uprightEstimate?.presence >= CONFIDENT_PRESENCE) {
+        trackedRegion = uprightRegion;
+        return uprightEstimate;
+      }
+    }
+    return estimate;
+  }
+
+  function scoreEstimate({ pose, region }) {
+    const centrality = 1 - Math.abs(region.x / aspectRatio - 0.5);
+    return region.size * centrality * (target.isInPosture(pose) ? 1 : OUT_OF_POSTURE_WEIGHT);
+  }
+
+  /** Returns the estimate that should replace `estimate`, or null to keep it. */
+  async function findReplacement(estimate, timestampMs) {
+    if (!estimate) {
+      const canChangePerson = !trackedRegion || !target.isLocked();
+      return detectPose((region) => canChangePerson || isSamePerson(region, trackedRegion));
+    }
+    if (target.isLocked() || timestampMs - searchMs < SEARCH_INTERVAL_MS) return null;
+
+    searchMs = timestampMs;
+    const other = await detectPose((region) => !isSamePerson(region, estimate.region));
+    const isBetter =
+      other?.presence >= CONFIDENT_PRESENCE &&
+      scoreEstimate(other) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
+    return isBetter ? other : null;
+  }
+
+  /** Returns `{ timestampMs, aspectRatio, brightness, pose }`. `pose` is null without a person. */
+  async function trackFrame(timestampMs) {
+    const brightness = mean(readInput(innerRegion, BRIGHTNESS_INPUT));
+    const elapsedMs = timestampMs - trackedMs;
+    const estimate = trackedRegion && (await followPerson(timestampMs));
+    const replacement = await findReplacement(estimate, timestampMs);
+
+    if (replacement) trackedRegion = replacement.region;
+    else if (estimate) trackedRegion = smoothRegion(trackedRegion, estimate.region, elapsedMs);
+    else if (elapsedMs > REGION_TIMEOUT_MS) trackedRegion = null;
+
+    const pose = (replacement ?? estimate)?.pose ?? null;
+    if (pose) trackedMs = timestampMs;
+    return { timestampMs, aspectRatio, brightness, pose };
+  }
+
+  return { trackFrame };
+}
