@@ -1,0 +1,52 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Scan from 'lucide-react-native/icons/scan';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { IconTile, Stack, Text } from '../../../shared/components';
+import { applyOpacity, colors, radius, spacing } from '../../../shared/theme';
+import { LIFT_GUIDES } from '../utils/liftGuides';
+
+function getBanner(status, guide) {
+  const warning = { color: colors.amber, title: 'Step back into frame' };
+  return {
+    starting: { icon: Camera, title: 'Starting the camera', message: guide.placement },
+    dark: { ...warning, icon: Lightbulb, message: "It's too dark to count. Add some light" },
+    outOfFrame: { ...warning, icon: Scan, message: guide.framing },
+    outOfPosition: {
+      icon: PersonStanding,
+      color: colors.green,
+      title: guide.startHint,
+      message: "Counting starts when you're in position",
+    },
+  }[status];
+}
+
+/** Says why the counter is not counting. */
+export function FramingBanner({ store, liftId }) {
+  const status = useStore(store, (state) => state.status);
+  if (status === 'counting') return null;
+
+  const { icon, color, title, message } = getBanner(status, LIFT_GUIDES[liftId]);
+  return (
+    <Stack role="alert" gap="xs" align="center" style={styles.banner}>
+      <IconTile icon={icon} color={color} />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="caption" color={colors.textSecondary} align="center">
+        {message}.
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: applyOpacity(colors.background, 0.85),
+  },
+});

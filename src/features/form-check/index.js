@@ -1,0 +1,1 @@
+export { FormCheckView } from './components/FormCheckView';
