@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { buildFrame, getSetProgress } from './syntheticLifter';
+import { SyntheticScene } from './SyntheticScene';
+
+const FRAME_INTERVAL_MS = 50;
+
+/** `repRanges` holds the fraction of the full movement that each rep covers. */
+const SCENARIOS = {
+  fiveReps: { repRanges: [1, 0.96, 0.8, 1, 1] },
+  halfReps: { repRanges: [0.5, 0.5, 0.5] },
+  headOn: { repRanges: [1, 1, 1], yawDeg: 90 },
+  outOfPosition: { liftId: 'push-up' },
+  emptyRoom: { frameOverrides: { pose: null } },
+  poorLight: { repRanges: [1, 1, 1], frameOverrides: { brightness: 0.02 } },
+  noFrames: { isCameraFrozen: true },
+  modelFailure: { isModelBroken: true },
+};
+
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
+
+/** The `poseEstimator` service without a camera. It plays the `poseScenario` setting. */
+export function createSyntheticPoseEstimator(getSettings) {
+  const getScenario = () => SCENARIOS[getSettings().poseScenario ?? SCENARIO_NAMES[0]];
+
+  async function loadModels() {
+    if (getScenario().isModelBroken) throw new Error('poseScenario is modelFailure');
+    return {};
+  }
+
+  function SyntheticPoseCamera({ target: { liftId }, onFrame }) {
+    const [frame, setFrame] = useState(null);
+
+    const emitFrame = useEffectEvent((timestampMs) => {
+      const { repRanges = [], frameOverrides, isCameraFrozen, ...options } = getScenario();
+      if (isCameraFrozen) return;
+      const progress = getSetProgress(repRanges, timestampMs);
+      const nextFrame = {
+        ...buildFrame({ liftId, progress, timestampMs, ...options }),
+        ...frameOverrides,
+      };
+      setFrame(nextFrame);
+      onFrame(nextFrame);
+    });
+
+    useEffect(() => {
+      // Timestamps follow the frame count, so a busy machine plays the same set more slowly.
+      let timestampMs = 0;
+      const timer = setInterval(() => {
+        timestampMs += FRAME_INTERVAL_MS;
+        emitFrame(timestampMs);
+      }, FRAME_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, []);
+
+    return <SyntheticScene frame={frame} />;
+  }
+
+  return { loadModels, PoseCamera: SyntheticPoseCamera };
+}
