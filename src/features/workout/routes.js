@@ -16,4 +16,9 @@ export const routes = [
     name: 'RepeatSession',
     getComponent: () => require('./screens/RepeatSessionScreen').RepeatSessionScreen,
   },
+  {
+    name: 'FormCheck',
+    options: FULL_SCREEN_OPTIONS,
+    getComponent: () => require('./screens/FormCheckScreen').FormCheckScreen,
+  },
 ];
