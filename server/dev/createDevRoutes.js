@@ -1,7 +1,9 @@
 import express, { Router } from 'express';
 import { createAuthentication } from '../src/modules/auth/createAuthentication.js';
 import { updateUser } from '../src/modules/users/repository.js';
+import { createDemoContext } from './demo/createDemoContext.js';
 import { DEMO_ACCOUNTS, seedDemoData } from './demo/demoAccounts.js';
+import { seedLongHistory } from './demo/seedLongHistory.js';
 
 /** Routes for the app's dev panel and the end-to-end tests. Production never mounts them. */
 export function createDevRoutes(dependencies) {
@@ -23,6 +25,14 @@ export function createDevRoutes(dependencies) {
 
   router.post('/demo-data', async ({ user, body }, response) => {
     await seedDemoData(dependencies, user.id, body);
+    response.status(204).end();
+  });
+
+  router.post('/long-history', async ({ user, body }, response) => {
+    await seedLongHistory(
+      createDemoContext(dependencies, { userId: user.id, name: 'benchmark' }),
+      body.yearCount,
+    );
     response.status(204).end();
   });
 
