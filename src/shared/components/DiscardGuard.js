@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the screen is left, by any route, while `hasUnsavedInput`. */
-export function DiscardGuard({ hasUnsavedInput }) {
+export function DiscardGuard({ hasUnsavedInput, ...sheetProps }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
@@ -17,6 +17,7 @@ export function DiscardGuard({ hasUnsavedInput }) {
       cancelLabel="Keep editing"
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
+      {...sheetProps}
     />
   );
 }

@@ -10,7 +10,7 @@ import { colors, spacing } from '../theme';
  * stays above the keyboard. With `isScrollable={false}` the content fills the frame without
  * padding, for screens that bring their own list or camera.
  */
-export function Screen({ header, footer, isScrollable = true, children }) {
+export function Screen({ header, footer, isScrollable = true, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTab ? 0 : insets.bottom;
@@ -24,6 +24,7 @@ export function Screen({ header, footer, isScrollable = true, children }) {
       {header}
       {isScrollable ? (
         <Scroller
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hideToast } from './Toast';
 
 const SetSheetCountContext = createContext(null);
 
@@ -21,6 +22,8 @@ export function SheetHost({ children }) {
 export function useSheetRegistration() {
   const setSheetCount = useContext(SetSheetCountContext);
   useEffect(() => {
+    // A toast's Undo would otherwise lie over the sheet's primary button.
+    hideToast();
     setSheetCount((count) => count + 1);
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);

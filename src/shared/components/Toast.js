@@ -22,7 +22,7 @@ export function showToast(toast) {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-function hideToast() {
+export function hideToast() {
   useToastStore.setState({ toast: null });
 }
 
