@@ -6,8 +6,8 @@ const FRAME_INTERVAL_MS = 50;
 
 /** `repRanges` holds the fraction of the full movement that each rep covers. */
 const SCENARIOS = {
-  fiveReps: { repRanges: [1, 0.96, 0.8, 1, 1] },
-  halfReps: { repRanges: [0.5, 0.5, 0.5] },
+  fiveReps: { repRanges: [1, 0.96, 0.84, 1, 1] },
+  halfReps: { repRanges: [0.67, 0.67, 0.67] },
   headOn: { repRanges: [1, 1, 1], yawDeg: 90 },
   outOfPosition: { liftId: 'push-up' },
   emptyRoom: { frameOverrides: { pose: null } },

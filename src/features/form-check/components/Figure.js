@@ -1,5 +1,5 @@
 import { Circle, G, Path } from 'react-native-svg';
-import { measureDistance } from '../utils/geometry';
+import { measureDistance } from '../../../shared/utils/signalMath';
 import { formatPath } from '../utils/skeleton';
 
 /** Widths are in torso lengths. */

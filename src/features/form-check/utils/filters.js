@@ -1,6 +1,5 @@
 // Each filter is a function of `(value, timestampMs)`, and behaves alike at any frame rate.
-import { getSmoothingWeight, interpolate } from '../../../shared/utils/smoothing';
-import { calculateMedian } from './geometry';
+import { calculateMedian, getSmoothingWeight, interpolate } from '../../../shared/utils/signalMath';
 
 const SIGNAL_WINDOW_MS = 290;
 const SIGNAL_TIME_CONSTANT_MS = 60;

@@ -1,5 +1,5 @@
 // The model still tracks a nearly black frame, so light has its own check.
-const MIN_BRIGHTNESS = 0.06;
+const MIN_BRIGHTNESS = 0.05;
 const FRAME_MARGIN = 0.05;
 const REQUIRED_JOINTS = { leg: ['hip', 'knee'], arm: ['shoulder', 'elbow'] };
 const MIN_START_VISIBILITY = 0.6;

@@ -1,4 +1,6 @@
 import mapValues from 'lodash/mapValues';
+import max from 'lodash/max';
+import mean from 'lodash/mean';
 import { measureElevation } from './poseMeasures';
 
 // An elevation is 1 when a chain of joints points straight up, 0 when level and -1 when down.
@@ -22,6 +24,9 @@ const isStanding = (joints) =>
   joints.knee.visibility > MIN_STANDING_KNEE_VISIBILITY &&
   measureElevation(joints, THIGH_AND_TORSO) > MIN_VERTICAL_ELEVATION;
 
+/** The mean, limited so that one raised knee is not half a squat. */
+const requireBothSides = (values) => Math.min(mean(values), 2 * Math.max(0, Math.min(...values)));
+
 /**
  * @typedef Lift
  * @property startPosition 'top' when a rep is lowered first, 'bottom' when it is lifted first.
@@ -31,17 +36,18 @@ const isStanding = (joints) =>
  * @property isInPosture Holds throughout a rep. Other frames are not counted.
  * @property base The `joint` that stays within `maxDriftM` while the load moves.
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
- * @property isUnilateral Measures the side that has moved further, instead of both.
+ * @property combineSides Reduces the progress of both sides: `max` where one limb makes a rep.
  * @property isSideViewRequired Head-on, `chain` points at the camera and perspective distorts it.
  * @property isLoadOnShoulders Follows the height of the shoulders, since plates can hide the rest.
  * @property isLoadOnFloor The lifter can stand up without the load, which looks like a rep.
  */
-const DEFAULTS = { minProgress: 0.3, minPosition: -Infinity };
+const DEFAULTS = { minProgress: 0.3, minPosition: -Infinity, combineSides: mean };
 
 const DEFINITIONS = {
   squat: {
     startPosition: 'top',
     range: { chain: THIGH, from: 0.9, to: 0.1 },
+    combineSides: requireBothSides,
     isInPosture: isHeadUp,
     base: { joint: 'ankle', maxDriftM: 0.5 },
     limb: 'leg',
@@ -97,7 +103,7 @@ const DEFINITIONS = {
     isInPosture: isHeadUp,
     base: { joint: 'ankle', maxDriftM: 1 },
     limb: 'leg',
-    isUnilateral: true,
+    combineSides: max,
     isSideViewRequired: true,
   },
   'pull-up': {
@@ -114,7 +120,7 @@ const DEFINITIONS = {
     isInPosture: isUpright,
     base: { joint: 'hip', maxDriftM: 0.25 },
     limb: 'arm',
-    isUnilateral: true,
+    combineSides: max,
   },
   row: {
     startPosition: 'bottom',
@@ -122,7 +128,7 @@ const DEFINITIONS = {
     isInPosture: (joints) => !hasHandsUp(joints) && isLeaning(joints),
     base: { joint: 'hip', maxDriftM: 0.25 },
     limb: 'arm',
-    isUnilateral: true,
+    combineSides: max,
     isSideViewRequired: true,
   },
 };

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { roundTo } from '../../../shared/utils/numbers';
 import { measureTravel } from './createStrokeDetector';
-import { calculateMedian } from './geometry';
+import { calculateMedian } from '../../../shared/utils/signalMath';
 
 const MIN_MEASURABLE_VISIBILITY = 0.6;
 const MIN_SIDE_VIEW_ANGLE_DEG = 20;

@@ -1,9 +1,7 @@
 // A pose is `{ left, right }`, each a map of joints. A joint has x and y in frame heights, a
 // visibility from 0 to 1, and `world` coordinates in metres from the hips. Both y axes point down.
 import mapValues from 'lodash/mapValues';
-import meanBy from 'lodash/meanBy';
-import { interpolate } from '../../../shared/utils/smoothing';
-import { measureDistance } from './geometry';
+import { interpolate, measureDistance } from '../../../shared/utils/signalMath';
 
 const BODY_CHAIN = ['ankle', 'knee', 'hip', 'shoulder', 'elbow', 'wrist'];
 const MIN_RELATIVE_SIDE_VISIBILITY = 0.6;
@@ -69,7 +67,7 @@ function measureSide(joints, { chain, from, to }) {
 }
 
 /** Measures `pose` against the standard of a lift. A side that the body hides is left out. */
-export function measurePose({ range, isUnilateral }, pose) {
+export function measurePose({ range, combineSides }, pose) {
   const sides = [measureSide(pose.left, range), measureSide(pose.right, range)];
   const visibility = Math.max(...sides.map((side) => side.visibility));
   const visibleSides = sides.filter(
@@ -77,9 +75,7 @@ export function measurePose({ range, isUnilateral }, pose) {
   );
   return {
     joints: mergeSides(pose),
-    progress: isUnilateral
-      ? Math.max(...visibleSides.map((side) => side.progress))
-      : meanBy(visibleSides, 'progress'),
+    progress: combineSides(visibleSides.map((side) => side.progress)),
     visibility,
     viewAngleDeg: measureViewAngleDeg(pose),
   };

@@ -12,7 +12,7 @@ const PEAK_DELAY_MS = 200;
 const MAX_UNRACK_TRAVEL = 0.6;
 const MIN_UNRACK_PAUSE_MS = 1500;
 const WALK_WINDOW_MS = 1200;
-const MIN_WALKED_DISTANCE_M = 0.6;
+const MIN_WALKED_DISTANCE_M = 0.7;
 
 /** Returns the candidate around the latest lifting stroke, or null without one. */
 export function findCandidate(lift, strokes, history) {
@@ -74,5 +74,8 @@ export function hasLeftLoad(lift, { lifting, lowering }, history) {
   const windowStartMs = history.at(-1).timestampMs - WALK_WINDOW_MS;
   if (!lift.isLoadOnFloor || lowering || windowStartMs < lifting.endMs) return false;
   const samples = history.filter(({ timestampMs }) => timestampMs >= windowStartMs);
-  return measureWalkedDistanceM(samples) >= MIN_WALKED_DISTANCE_M;
+  return (
+    samples.every(({ progress }) => progress >= lift.minProgress) &&
+    measureWalkedDistanceM(samples) >= MIN_WALKED_DISTANCE_M
+  );
 }

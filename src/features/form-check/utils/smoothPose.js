@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { getSmoothingWeight, interpolate } from '../../../shared/utils/smoothing';
+import { getSmoothingWeight, interpolate } from '../../../shared/utils/signalMath';
 
 const POSITION_TIME_CONSTANT_MS = 50;
 const VISIBILITY_TIME_CONSTANT_MS = 250;

@@ -1,5 +1,4 @@
-import { interpolate } from '../../../shared/utils/smoothing';
-import { calculateMedian } from './geometry';
+import { calculateMedian, interpolate } from '../../../shared/utils/signalMath';
 
 // Pauses blur both ends of a stroke, so only the middle 80% of its travel is timed. That takes
 // 59% of a sinusoidal movement's time and 80% of a uniform one's.

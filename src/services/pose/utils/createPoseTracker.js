@@ -7,7 +7,6 @@ import { getCenteredRegion, isSamePerson, smoothRegion } from './regions';
 const BRIGHTNESS_INPUT = { sizePx: 16, normalizationMin: 0 };
 const CONFIDENT_PRESENCE = 0.95;
 const REGION_TIMEOUT_MS = 500;
-const RECOVERY_INTERVAL_MS = 200;
 const SEARCH_INTERVAL_MS = 1000;
 const SWITCH_SCORE_RATIO = 1.25;
 const OUT_OF_POSTURE_WEIGHT = 0.4;
@@ -22,7 +21,6 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
   const innerRegion = getCenteredRegion(aspectRatio, Math.min(aspectRatio, 1));
   let trackedRegion = null;
   let trackedMs = -Infinity;
-  let recoveryMs = -Infinity;
   let searchMs = -Infinity;
 
   function readInput(region, { sizePx, normalizationMin }) {
@@ -40,23 +38,6 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
       'scoreLogit',
     );
     return detection ? estimatePose(detection.region) : null;
-  }
-
-  /** A body seen along its axis has no usable rotation, and an upright crop then tracks better. */
-  async function followPerson(timestampMs) {
-    const estimate = await estimatePose(trackedRegion);
-    if (estimate?.presence >= CONFIDENT_PRESENCE) return estimate;
-
-    if (timestampMs - recoveryMs >= RECOVERY_INTERVAL_MS) {
-      recoveryMs = timestampMs;
-      const uprightRegion = { ...trackedRegion, rotation: 0 };
-      const uprightEstimate = await estimatePose(uprightRegion);
-      if (uprightEstimate?.presence >= CONFIDENT_PRESENCE) {
-        trackedRegion = uprightRegion;
-        return uprightEstimate;
-      }
-    }
-    return estimate;
   }
 
   function scoreEstimate({ pose, region }) {
@@ -84,7 +65,7 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
   async function trackFrame(timestampMs) {
     const brightness = mean(readInput(innerRegion, BRIGHTNESS_INPUT));
     const elapsedMs = timestampMs - trackedMs;
-    const estimate = trackedRegion && (await followPerson(timestampMs));
+    const estimate = trackedRegion && (await estimatePose(trackedRegion));
     const replacement = await findReplacement(estimate, timestampMs);
 
     if (replacement) trackedRegion = replacement.region;

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { measureDistance } from '../../../shared/utils/signalMath';
 import { createRegionProjection, getBodyRegion } from './regions';
 
 export const LANDMARK_INPUT = { sizePx: 256, normalizationMin: 0 };
@@ -15,6 +16,14 @@ const VALUES_PER_LANDMARK = 5;
 const VALUES_PER_WORLD_LANDMARK = 3;
 const VISIBILITY_OFFSET = 3;
 const MIN_PRESENCE = 0.5;
+const MIN_END_ON_WIDTH_RATIO = 1.1;
+
+/** A torso that points at the camera has no stable direction, and an upright crop tracks better. */
+function isSeenEndOn({ left, right }) {
+  const torsoLength =
+    (measureDistance(left.hip, left.shoulder) + measureDistance(right.hip, right.shoulder)) / 2;
+  return measureDistance(left.shoulder, right.shoulder) > MIN_END_ON_WIDTH_RATIO * torsoLength;
+}
 
 /** Returns the `pose` in `inputRegion` and the `region` to crop next, or null without a person. */
 export function decodeLandmarks([landmarks, [presence], worldLandmarks], inputRegion) {
@@ -45,9 +54,7 @@ export function decodeLandmarks([landmarks, [presence], worldLandmarks], inputRe
     return { x, y, visibility: 1 / (1 + Math.exp(-logit)), world: decodeWorldPoint(index) };
   }
 
-  return {
-    presence,
-    pose: mapValues(LANDMARK_INDEXES, (indexes) => mapValues(indexes, decodeJoint)),
-    region: getBodyRegion(decodePoint(HIP_CENTER_INDEX), decodePoint(HEAD_TOP_INDEX)),
-  };
+  const pose = mapValues(LANDMARK_INDEXES, (indexes) => mapValues(indexes, decodeJoint));
+  const region = getBodyRegion(decodePoint(HIP_CENTER_INDEX), decodePoint(HEAD_TOP_INDEX));
+  return { presence, pose, region: isSeenEndOn(pose) ? { ...region, rotation: 0 } : region };
 }

@@ -1,7 +1,7 @@
 // Frame coordinates are in frame heights: y runs from 0 (top) to 1, and x from 0 to the aspect
 // ratio. A region is a rotated square, `{ x, y, size, rotation }`, whose centre is (x, y).
 
-import { getSmoothingWeight, interpolate } from '../../../shared/utils/smoothing';
+import { getSmoothingWeight, interpolate, measureDistance } from '../../../shared/utils/signalMath';
 
 const BODY_REGION_SCALE = 2.5;
 const MAX_SAME_PERSON_OFFSET = 0.25;
@@ -35,8 +35,8 @@ export function createRegionProjection({ x, y, size, rotation }) {
 }
 
 export function isSamePerson(firstRegion, secondRegion) {
-  const distance = Math.hypot(firstRegion.x - secondRegion.x, firstRegion.y - secondRegion.y);
-  return distance < MAX_SAME_PERSON_OFFSET * Math.max(firstRegion.size, secondRegion.size);
+  const size = Math.max(firstRegion.size, secondRegion.size);
+  return measureDistance(firstRegion, secondRegion) < MAX_SAME_PERSON_OFFSET * size;
 }
 
 /**
