@@ -26,6 +26,10 @@ export function showBarcode(phone, barcode) {
 
 export async function takeMealPhoto(phone) {
   await phone.press('Photo');
+  // In a browser, expo-camera reports that it is ready before the first frame arrives.
+  await phone.page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   await phone.press('Take photo');
 }
 

@@ -102,11 +102,13 @@ test('photo meal', async ({ phone }) => {
   await phone.getText('Estimating your meal…').waitFor();
   await captureScreen(phone, 'photo-meal-estimating');
   await phone.press('Cancel');
+  await captureScreen(phone, 'photo-meal-cancelled');
   await failNextEstimate(phone, { status: 422, code: 'no_food' });
   await phone.press('Retry');
   await phone.getText('No food in this photo').waitFor();
   await captureScreen(phone, 'photo-meal-no-food');
-  await phone.press('Retry');
+  await phone.press('Take another');
+  await pickDrawnPhoto(phone);
   await phone.getField('Name').waitFor();
   await captureScreen(phone, 'photo-meal-review');
   await phone.fill('Name', 'Teriyaki chicken rice bowl with broccoli and cherry tomatoes');

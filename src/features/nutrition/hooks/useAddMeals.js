@@ -1,13 +1,12 @@
-import truncate from 'lodash/truncate';
 import { showToast } from '../../../shared/components';
-import { formatCount } from '../../../shared/utils/numbers';
+import { formatCount, formatNumber } from '../../../shared/utils/numbers';
 import { useRecordWriter } from '../../../storage';
 import { SLOT_LABELS } from '../utils/slots';
 
 function describeAddition(meals) {
   if (meals.length > 1) return `${formatCount(meals.length, 'food')} added`;
-  const [{ name, slot }] = meals;
-  return `${SLOT_LABELS[slot]}: ${truncate(name, { length: 40 })} logged`;
+  const [{ kcal, slot }] = meals;
+  return `${formatNumber(kcal)} kcal added to ${SLOT_LABELS[slot].toLowerCase()}`;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useApi } from '../../../api';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useRecordQuery } from '../../../storage';
@@ -32,9 +32,10 @@ function useServerSearch(query) {
   const [debouncedQuery, setDebouncedQuery] = useState(query);
 
   useEffect(() => {
+    if (query === debouncedQuery) return undefined;
     const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [query]);
+  }, [query, debouncedQuery]);
 
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['foodSearch', query],
@@ -46,9 +47,8 @@ function useServerSearch(query) {
   return { serverFoods: data?.items, isSearching: canSearch && isPending, error, refetch };
 }
 
-/** Returns the `sections` for `text`: this phone's matches at once, and the server's as they arrive. */
-export function useFoodSearch(text) {
-  const query = useDeferredValue(text.trim());
+/** Returns the `sections` for `query`: this phone's matches at once, and the server's as they arrive. */
+export function useFoodSearch(query) {
   const localResults = useLocalResults();
   const { serverFoods, ...serverState } = useServerSearch(query);
   const sections = useMemo(

@@ -6,13 +6,14 @@ const ESTIMATE_TIMEOUT_MS = 30_000;
 const RECONNECT_DELAY_MS = 10_000;
 
 /**
- * Uploads and estimates `photo` while it is queued, and stores the outcome on it. All callers share
- * one request, which is aborted when the status changes. Returns `{ isWaitingForConnection }`.
+ * Uploads and estimates the queued photos one at a time, and stores each outcome on its photo. All
+ * callers share one request, which is aborted when its photo leaves the queue.
  */
-export function usePhotoEstimation(photo) {
+export function usePhotoEstimation() {
   const api = useApi();
   const { uploadFile } = useFileTransfer();
-  const { getPhotoUri, updatePhoto } = usePendingPhotos();
+  const { photos, getPhotoUri, updatePhoto } = usePendingPhotos();
+  const photo = photos.find(({ status }) => status === 'queued');
 
   async function estimatePhoto({ signal }) {
     try {
@@ -34,9 +35,9 @@ export function usePhotoEstimation(photo) {
   }
 
   const { isPaused, failureCount } = useQuery({
-    queryKey: ['photoEstimation', photo.id, photo.status],
+    queryKey: ['photoEstimation', photo?.id],
     queryFn: estimatePhoto,
-    enabled: photo.status === 'queued',
+    enabled: Boolean(photo),
     networkMode: 'online',
     retry: true,
     retryDelay: RECONNECT_DELAY_MS,

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
@@ -12,6 +12,7 @@ import {
   Screen,
   SegmentedControl,
 } from '../../../shared/components';
+import { useLeaveAfterSave } from '../../../shared/hooks/useLeaveAfterSave';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { colors } from '../../../shared/theme';
 import { useRecordWriter } from '../../../storage';
@@ -45,25 +46,18 @@ export function CustomFoodScreen({ navigation, route }) {
     toCustomFoodFormValues(food),
   );
   const [draft, setDraft] = useState(null);
-  const [isFinished, setIsFinished] = useState(false);
+  const { isSaved, saveAndLeave } = useLeaveAfterSave((writeFood) => writeFood());
 
-  // Leaving from an effect lets DiscardGuard see first that nothing is unsaved.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
-  async function saveFood(values) {
+  async function createFood(values) {
     Keyboard.dismiss();
-    const savedFood = await saveRecord('customFoods', { ...values, id: food.id });
-    if (!savedFood) return;
-    if (food.id) setIsFinished(true);
-    else setDraft(createFoodDraft(savedFood, 'manual'));
+    const savedFood = await saveRecord('customFoods', values);
+    if (savedFood) setDraft(createFoodDraft(savedFood, 'manual'));
   }
 
-  async function deleteFood() {
-    if (await deleteRecord('customFoods', food, { undoMessage: 'Food deleted' }))
-      setIsFinished(true);
-  }
+  const updateFood = (values) =>
+    saveAndLeave(() => saveRecord('customFoods', { ...food, ...values }));
+  const deleteFood = () =>
+    saveAndLeave(() => deleteRecord('customFoods', food, { undoMessage: 'Food deleted' }));
 
   const header = (
     <DetailHeader title={food.id ? 'Edit food' : 'New food'}>
@@ -74,18 +68,29 @@ export function CustomFoodScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={<Button label="Save food" onPress={handleSubmit(saveFood)} />}>
+    <Screen
+      header={header}
+      footer={
+        <Button label="Save food" onPress={handleSubmit(food.id ? updateFood : createFood)} />
+      }
+    >
       {!food.id && food.barcode && (
-        <Notice message="We didn't find this product. Enter it from the label once, and your next scan will. Only you can see it." />
+        <Notice message="Enter this product from its label once, and your next scan will find it. Only you can see it." />
       )}
       <FormField control={control} name="name" label="Name" enterKeyHint="done" />
       <FormField control={control} name="barcode" label="Barcode" isNumeric inputMode="numeric" />
-      <FormField control={control} name="servingGrams" label="Serving size" unit="g" isNumeric />
+      <FormField
+        control={control}
+        name="servingGrams"
+        label="Serving size (optional)"
+        unit="g"
+        isNumeric
+      />
       <Controller control={control} name="isPerServing" render={renderBasisControl} />
       <NutrientFields control={control} />
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !draft && !isFinished} />
-      {draft && !isFinished && (
-        <AddMealSheet draft={draft} destination={destination} onClose={() => setIsFinished(true)} />
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !draft && !isSaved} />
+      {draft && (
+        <AddMealSheet draft={draft} destination={destination} onClose={navigation.goBack} />
       )}
     </Screen>
   );

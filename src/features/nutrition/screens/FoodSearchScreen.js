@@ -28,7 +28,8 @@ export function FoodSearchScreen({ navigation, route }) {
   const today = useToday();
   const addMeals = useAddMeals();
   const [text, setText] = useState('');
-  const search = useFoodSearch(text);
+  const query = text.trim();
+  const search = useFoodSearch(query);
   const [selectedResult, setSelectedResult] = useState(null);
   const { data: dayMeals = [] } = useRecords('meals', {
     from: destination.date,
@@ -72,6 +73,7 @@ export function FoodSearchScreen({ navigation, route }) {
         <OfflineNotice message="You're offline. Searching your own and common foods." />
       </Stack>
       <SearchResultList
+        query={query}
         sections={search.sections ?? []}
         loggedMeals={slotMeals}
         onSelect={selectResult}
@@ -79,7 +81,7 @@ export function FoodSearchScreen({ navigation, route }) {
         footer={
           <SearchFooter
             search={search}
-            onCreateFood={() => openFoodForm({ name: upperFirst(text.trim()) })}
+            onCreateFood={() => openFoodForm({ name: upperFirst(query) })}
             onQuickAdd={() => setSelectedResult({ draft: QUICK_ADD_DRAFT })}
           />
         }

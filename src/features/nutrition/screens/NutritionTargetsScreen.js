@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   Button,
   DetailHeader,
   DiscardGuard,
   Screen,
   SegmentedControl,
-  showToast,
   Skeleton,
   Text,
 } from '../../../shared/components';
+import { useLeaveAfterSave } from '../../../shared/hooks/useLeaveAfterSave';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useToday } from '../../../shared/hooks/useToday';
 import { toFieldText } from '../../../shared/utils/fieldSchemas';
@@ -27,9 +27,8 @@ const METHOD_OPTIONS = [
   { value: 'manual', label: 'Manual' },
 ];
 
-function TargetEditor({ target, weightKg, today, onSaved }) {
+function TargetEditor({ target, weightKg, today }) {
   const [method, setMethod] = useState(target?.method ?? 'calculated');
-  const [isSaved, setIsSaved] = useState(false);
   const calculator = useTargetCalculator({ weightKg, today });
   const manualEditor = {
     form: useSchemaForm(
@@ -39,17 +38,7 @@ function TargetEditor({ target, weightKg, today, onSaved }) {
     saveTarget: useSaveNutritionTarget(),
   };
   const { form, saveTarget } = method === 'calculated' ? calculator : manualEditor;
-
-  // Leaving from an effect lets DiscardGuard see first that nothing is unsaved.
-  useEffect(() => {
-    if (isSaved) onSaved();
-  }, [isSaved, onSaved]);
-
-  async function submitValues(values) {
-    if (!(await saveTarget(values))) return;
-    showToast({ message: 'Your new targets apply from today' });
-    setIsSaved(true);
-  }
+  const { isSaved, saveAndLeave } = useLeaveAfterSave(saveTarget);
 
   return (
     <Screen
@@ -59,7 +48,7 @@ function TargetEditor({ target, weightKg, today, onSaved }) {
           subtitle={target && `Now ${formatNumber(target.kcal)} kcal a day`}
         />
       }
-      footer={<Button label="Save targets" onPress={form.handleSubmit(submitValues)} />}
+      footer={<Button label="Save targets" onPress={form.handleSubmit(saveAndLeave)} />}
     >
       <SegmentedControl
         label="Method"
@@ -80,7 +69,7 @@ function TargetEditor({ target, weightKg, today, onSaved }) {
   );
 }
 
-export function NutritionTargetsScreen({ navigation }) {
+export function NutritionTargetsScreen() {
   const today = useToday();
   const { data: target, isPending } = useNutritionTarget(today);
   const { data: readings, isFetching } = useLatestReadings();
@@ -95,12 +84,5 @@ export function NutritionTargetsScreen({ navigation }) {
       </Screen>
     );
   }
-  return (
-    <TargetEditor
-      target={target}
-      weightKg={readings.weightKg?.value}
-      today={today}
-      onSaved={navigation.goBack}
-    />
-  );
+  return <TargetEditor target={target} weightKg={readings.weightKg?.value} today={today} />;
 }

@@ -60,6 +60,11 @@ export function calculateTargets(inputs) {
   };
 }
 
+/** Returns the kcal that each macro supplies, keyed by its field. */
 export function calculateMacroKcal({ proteinG, carbsG, fatG }) {
-  return proteinG * KCAL_PER_GRAM.protein + carbsG * KCAL_PER_GRAM.carbs + fatG * KCAL_PER_GRAM.fat;
+  return {
+    proteinG: proteinG * KCAL_PER_GRAM.protein,
+    carbsG: carbsG * KCAL_PER_GRAM.carbs,
+    fatG: fatG * KCAL_PER_GRAM.fat,
+  };
 }

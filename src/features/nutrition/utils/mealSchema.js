@@ -12,6 +12,8 @@ import { mapNutrients, NUTRIENTS, scaleNutrients } from './nutrients';
 
 export const GRAM_PORTION = { label: 'g', grams: 1 };
 
+export const isGramPortion = ({ label }) => label === GRAM_PORTION.label;
+
 const getMealLimit = (field) => (field === 'kcal' ? LIMITS.mealKcal : LIMITS.macroG);
 
 /** Returns the amounts from which the portion of `meal` is scaled. */
@@ -33,9 +35,9 @@ export function getAmountLimit(basis, portion) {
 
 /** Parses the typed `amount` of `portion`. Returns `{ grams }` or `{ errorMessage }`. */
 export function parseAmount(basis, { amount, portion }) {
-  const unit = portion.label === GRAM_PORTION.label ? 'g' : '';
+  const unit = isGramPortion(portion) ? 'g' : '';
   const { value, errorMessage } = parseNumberField(amount, getAmountLimit(basis, portion), unit);
-  return errorMessage ? { errorMessage } : { grams: roundTo(value * portion.grams, 1) };
+  return errorMessage ? { errorMessage } : { grams: roundTo(value * portion.grams, 2) };
 }
 
 function createPortionSchema(basis) {

@@ -9,13 +9,14 @@ const MAX_RECENT_COUNT = 12;
 const MAX_COMMON_COUNT = 30;
 
 function toResult(food) {
-  return { name: food.name, aliases: food.aliases, draft: createFoodDraft(food, 'search') };
+  const { id, name, aliases } = food;
+  return { id, name, aliases, draft: createFoodDraft(food, 'search') };
 }
 
-/** Returns every food on this phone as a search result: `{ section, name, draft, customFood? }`. */
+/** Returns every food on this phone as a search result: `{ section, id, name, draft, customFood? }`. */
 export function listLocalResults({ recentFoods, customFoods, commonFoods }) {
   return [
-    ...recentFoods.map((draft) => ({ section: 'recent', name: draft.name, draft })),
+    ...recentFoods.map((draft) => ({ section: 'recent', id: draft.name, name: draft.name, draft })),
     ...sortBy(customFoods, getFoodKey).map((food) => ({
       ...toResult(food),
       section: 'custom',

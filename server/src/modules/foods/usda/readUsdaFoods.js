@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { keyBy, mapValues, uniqBy } from 'lodash-es';
+import { keyBy, mapValues, sortBy, uniqBy } from 'lodash-es';
 import Papa from 'papaparse';
 import { formatUsdaName } from './formatUsdaName.js';
 
@@ -15,6 +15,7 @@ const PORTION_FIELDS = [
 const MAX_PORTION_GRAMS = 700;
 const FRACTIONS = { '.25': '¼', '.33': '⅓', '.333': '⅓', '.5': '½', '.667': '⅔', '.75': '¾' };
 const UNUSABLE_PORTION_PATTERN = /^1 (lb|unit|cubic inch)\b/;
+const OUNCE_PORTION_PATTERN = /^\S+ oz\b/;
 const BRAND_PATTERN = /[A-Z]{3}/;
 const PROCESSED_PATTERN =
   /\b(powder|dry mix|dehydrated|unprepared|concentrate|condensed|meatless|imitation)\b/;
@@ -48,7 +49,8 @@ function readPortions(fields) {
     ({ label, grams }) =>
       grams >= 1 && grams <= MAX_PORTION_GRAMS && !UNUSABLE_PORTION_PATTERN.test(label),
   );
-  return uniqBy(portions, 'label');
+  // The first portion is the default, and a slice or a cup suits that better than ounces.
+  return sortBy(uniqBy(portions, 'label'), ({ label }) => OUNCE_PORTION_PATTERN.test(label));
 }
 
 /** USDA marks the foods that people report in its national diet survey. */

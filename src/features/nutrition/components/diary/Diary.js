@@ -3,7 +3,7 @@ import { useDeferredValue, useState } from 'react';
 import { Card } from '../../../../shared/components';
 import { formatNumber } from '../../../../shared/utils/numbers';
 import { QUICK_ADD_DRAFT } from '../../utils/mealDrafts';
-import { getSlotForHour } from '../../utils/slots';
+import { getSlotForHour, SLOTS } from '../../utils/slots';
 import { AddMealSheet } from '../meal/AddMealSheet';
 import { NutritionSummary } from '../NutritionSummary';
 import { AddMealActions } from './AddMealActions';
@@ -12,12 +12,14 @@ import { MealList } from './MealList';
 import { TargetPrompt } from './TargetPrompt';
 import { WeekCard } from './WeekCard';
 
+const FIRST_PAINT_SLOT_COUNT = 1;
+
 /** The content of the Food tab, for `diary` from `useFoodDiary`. */
 export function Diary({ diary, today, onSelectDate }) {
   const { date, week, totals, target } = diary;
   const navigation = useNavigation();
   const [quickAddDestination, setQuickAddDestination] = useState(null);
-  // False on the first render, so that the chart below the fold does not delay the first paint.
+  // False on the first render, so that cards below the fold do not delay the first paint.
   const hasPainted = useDeferredValue(true, false);
 
   const getDestination = () => ({ date, slot: getSlotForHour(new Date().getHours()) });
@@ -39,7 +41,11 @@ export function Diary({ diary, today, onSelectDate }) {
         onQuickAdd={() => setQuickAddDestination(getDestination())}
       />
       {date === today && <TargetPrompt target={target} />}
-      <MealList diary={diary} today={today} />
+      <MealList
+        diary={diary}
+        today={today}
+        slotCount={hasPainted ? SLOTS.length : FIRST_PAINT_SLOT_COUNT}
+      />
       {hasPainted && <WeekCard diary={diary} today={today} onSelectDate={onSelectDate} />}
       {quickAddDestination && (
         <AddMealSheet

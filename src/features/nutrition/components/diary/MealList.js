@@ -34,8 +34,8 @@ function CopyDayButton({ diary: { date, meals, previousDayMeals }, onCopy }) {
   );
 }
 
-/** The slots of the diary's day, after any photos that are pending on other days. */
-export function MealList({ diary, today }) {
+/** The first `slotCount` slots of the day, after any photos that are pending on other days. */
+export function MealList({ diary, today, slotCount }) {
   const { date, slots } = diary;
   const { photos } = usePendingPhotos();
   const otherDayPhotos = photos.filter((photo) => photo.date !== date);
@@ -56,7 +56,7 @@ export function MealList({ diary, today }) {
           ))}
         </ListCard>
       )}
-      {slots.map(({ slot, meals, frequentFoods }) => (
+      {slots.slice(0, slotCount).map(({ slot, meals, frequentFoods }) => (
         <SlotCard
           key={slot}
           destination={{ date, slot }}
@@ -67,7 +67,7 @@ export function MealList({ diary, today }) {
           onCopy={setCopyRequest}
         />
       ))}
-      <CopyDayButton diary={diary} onCopy={setCopyRequest} />
+      {slotCount === slots.length && <CopyDayButton diary={diary} onCopy={setCopyRequest} />}
       {editedMeal && (
         <EditMealSheet
           meal={editedMeal}

@@ -12,13 +12,14 @@ const STATUS_TEXTS = {
 
 export function PendingPhotoRow({ photo, title = photo.estimate?.name ?? 'Photo meal' }) {
   const navigation = useNavigation();
-  const { isWaitingForConnection } = usePhotoEstimation(photo);
+  const { isWaitingForConnection } = usePhotoEstimation();
+  const isOffline = photo.status === 'queued' && isWaitingForConnection;
   return (
     <ListRow
       icon={Camera}
       iconColor={colors.amber}
       title={title}
-      subtitle={isWaitingForConnection ? 'Will estimate when online' : STATUS_TEXTS[photo.status]}
+      subtitle={isOffline ? 'Will estimate when online' : STATUS_TEXTS[photo.status]}
       onPress={() => navigation.navigate('PhotoReview', { photoId: photo.id })}
     />
   );

@@ -2,15 +2,19 @@ import uniqBy from 'lodash/uniqBy';
 import { useController } from 'react-hook-form';
 import { Chip, Row, Stepper } from '../../../../shared/components';
 import { useProfile } from '../../../profile';
-import { getAmountLimit, getMealBasis, GRAM_PORTION, parseAmount } from '../../utils/mealSchema';
+import {
+  getAmountLimit,
+  getMealBasis,
+  GRAM_PORTION,
+  isGramPortion,
+  parseAmount,
+} from '../../utils/mealSchema';
 import { formatGrams, scaleNutrients } from '../../utils/nutrients';
 import { NutrientTiles } from '../NutrientTiles';
 
 const OUNCE_PORTION = { label: '1 oz', grams: 28.35 };
 const GRAM_STEP = 10;
 const PORTION_STEP = 0.5;
-
-const isGramPortion = ({ label }) => label === GRAM_PORTION.label;
 
 function listPortions(meal, units) {
   const unitPortions = units === 'imperial' ? [OUNCE_PORTION] : [];

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { Button, EmptyState } from '../../../../shared/components';
-import { colors } from '../../../../shared/theme';
+import { Button } from '../../../../shared/components';
 import { usePendingPhotos } from '../../hooks/usePendingPhotos';
+import { EstimateStatusCard } from './EstimateStatusCard';
 import { ManualEntryButton } from './ManualEntryButton';
 import { PhotoReviewLayout } from './PhotoReviewLayout';
 
@@ -30,23 +31,33 @@ const FAILURES_BY_CODE = {
 };
 
 export function EstimateFailure({ photo }) {
-  const { updatePhoto } = usePendingPhotos();
+  const navigation = useNavigation();
+  const { updatePhoto, removePhoto } = usePendingPhotos();
   const { title, message, isTemporary } = FAILURES_BY_CODE[photo.errorCode] ?? DEFAULT_FAILURE;
+
+  function retakePhoto() {
+    navigation.replace('PhotoCapture', { destination: { date: photo.date, slot: photo.slot } });
+    return removePhoto(photo.id);
+  }
 
   const footer = (
     <>
-      <Button
-        label="Retry"
-        variant={isTemporary ? 'filled' : 'outline'}
-        onPress={() => updatePhoto(photo.id, { status: 'queued' })}
-      />
+      {photo.errorCode === 'no_food' ? (
+        <Button label="Take another" variant="outline" onPress={retakePhoto} />
+      ) : (
+        <Button
+          label="Retry"
+          variant={isTemporary ? 'filled' : 'outline'}
+          onPress={() => updatePhoto(photo.id, { status: 'queued' })}
+        />
+      )}
       <ManualEntryButton photo={photo} variant={isTemporary ? 'outline' : 'filled'} />
     </>
   );
 
   return (
     <PhotoReviewLayout photo={photo} footer={footer}>
-      <EmptyState icon={ImageOff} color={colors.amber} title={title} message={message} />
+      <EstimateStatusCard icon={ImageOff} title={title} message={message} />
     </PhotoReviewLayout>
   );
 }

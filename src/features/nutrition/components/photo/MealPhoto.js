@@ -6,7 +6,7 @@ import { Stack, Text } from '../../../../shared/components';
 import { colors, radius } from '../../../../shared/theme';
 import { usePendingPhotos } from '../../hooks/usePendingPhotos';
 
-function PhotoFrame({ queryKey, getUri, aspectRatio }) {
+function PhotoFrame({ queryKey, getUri, style }) {
   const { data: uri, isError } = useQuery({
     queryKey,
     queryFn: getUri,
@@ -14,7 +14,7 @@ function PhotoFrame({ queryKey, getUri, aspectRatio }) {
     gcTime: 0,
   });
   return (
-    <Stack gap="xs" align="center" justify="center" style={[styles.frame, { aspectRatio }]}>
+    <Stack gap="xs" align="center" justify="center" style={[styles.frame, style]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -30,14 +30,14 @@ function PhotoFrame({ queryKey, getUri, aspectRatio }) {
   );
 }
 
-/** A photo that is still on this phone. */
+/** A photo that is still on this phone. It fills the free height of its screen. */
 export function PendingPhoto({ photoId }) {
   const { getPhotoUri } = usePendingPhotos();
   return (
     <PhotoFrame
       queryKey={['pendingPhotoUri', photoId]}
       getUri={() => getPhotoUri(photoId)}
-      aspectRatio={1.75}
+      style={styles.pending}
     />
   );
 }
@@ -47,15 +47,20 @@ export function SavedPhoto({ photoKey }) {
   const { downloadFile } = useFileTransfer();
   const downloadPhoto = () => downloadFile(`/media/${photoKey}`, { fileName: `${photoKey}.jpg` });
   return (
-    <PhotoFrame queryKey={['savedPhotoUri', photoKey]} getUri={downloadPhoto} aspectRatio={2.6} />
+    <PhotoFrame
+      queryKey={['savedPhotoUri', photoKey]}
+      getUri={downloadPhoto}
+      style={styles.saved}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    width: '100%',
     borderRadius: radius.card,
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },
+  pending: { flexGrow: 1, minHeight: 140 },
+  saved: { height: 140 },
 });

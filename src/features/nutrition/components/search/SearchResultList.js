@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, ListRow, Row, SectionHeader } from '../../../../shared/components';
 import { colors, spacing } from '../../../../shared/theme';
@@ -10,11 +11,10 @@ import { formatGrams } from '../../utils/nutrients';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** Returns "105 kcal · 1 medium · 118 g". */
-function formatServing({ kcal, grams, portions }) {
+function formatServing({ kcal, grams, portions, aiEstimated }) {
+  const kcalText = `${aiEstimated ? 'About ' : ''}${formatNumber(kcal)} kcal`;
   const portionLabel = portions?.find((portion) => portion.grams === grams)?.label;
-  return [`${formatNumber(kcal)} kcal`, portionLabel, grams && formatGrams(grams)]
-    .filter(Boolean)
-    .join(' · ');
+  return [kcalText, portionLabel, grams && formatGrams(grams)].filter(Boolean).join(' · ');
 }
 
 function SearchResultRow({ draft, isLogged, onPress, onAdd }) {
@@ -35,16 +35,23 @@ function SearchResultRow({ draft, isLogged, onPress, onAdd }) {
 }
 
 /** Lists `sections` from `useFoodSearch`. A food among `loggedMeals` has a check mark. */
-export function SearchResultList({ sections, loggedMeals, footer, onSelect, onAdd }) {
+export function SearchResultList({ query, sections, loggedMeals, footer, onSelect, onAdd }) {
+  const listRef = useRef(null);
   const items = sections.flatMap(({ title, results }) => [
     { key: title, title },
-    ...results.map((result, index) => ({ key: `${title}/${index}`, result })),
+    ...results.map((result) => ({ key: `${title}/${result.id}`, result })),
   ]);
 
-  function renderItem({ item: { title, result } }) {
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderItem({ item: { key, title, result } }) {
     if (!result) return <SectionHeader title={title} />;
+    // The key cancels a press when arriving results recycle its cell for another food.
     return (
       <SearchResultRow
+        key={key}
         draft={result.draft}
         isLogged={loggedMeals.some(({ name }) => name === result.draft.name)}
         onPress={() => onSelect(result)}
@@ -55,6 +62,7 @@ export function SearchResultList({ sections, loggedMeals, footer, onSelect, onAd
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
