@@ -3,4 +3,3 @@ export { MuscleMap } from './components/MuscleMap';
 export { MuscleSetsCard } from './components/MuscleSetsCard';
 export { useExercises } from './hooks/useExercises';
 export { formatMuscles, MUSCLE_LABELS } from './utils/labels';
-export { countSetsByMuscle } from './utils/countSetsByMuscle';

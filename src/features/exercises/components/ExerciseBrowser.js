@@ -15,8 +15,8 @@ const DEFAULT_FILTERS = { category: null, equipment: 'any' };
 export function ExerciseBrowser(listProps) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  // The field paints a keystroke first. The memoized list follows in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
+  // The opening screen or a keystroke paints first. The memoized list follows in a later render.
+  const deferredQuery = useDeferredValue(query, null);
   const clearFilters = useCallback(() => setFilters(DEFAULT_FILTERS), []);
 
   return (
@@ -28,12 +28,14 @@ export function ExerciseBrowser(listProps) {
         style={styles.searchField}
       />
       <ExerciseFilters filters={filters} onChange={setFilters} />
-      <ExerciseList
-        query={deferredQuery}
-        filters={filters}
-        onClearFilters={isEqual(filters, DEFAULT_FILTERS) ? null : clearFilters}
-        {...listProps}
-      />
+      {deferredQuery !== null && (
+        <ExerciseList
+          query={deferredQuery}
+          filters={filters}
+          onClearFilters={isEqual(filters, DEFAULT_FILTERS) ? null : clearFilters}
+          {...listProps}
+        />
+      )}
     </>
   );
 }

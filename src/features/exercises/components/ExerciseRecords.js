@@ -20,6 +20,7 @@ import { buildExerciseCharts } from '../utils/buildExerciseCharts';
 function ChartCard({ chart: { title, unit, points }, color }) {
   const latestValue = points.at(-1).value;
   const hasTrend = points.length > 1;
+  const suffix = unit === '%' ? unit : ` ${unit}`;
   return (
     <Card>
       <Stack gap="none">
@@ -27,14 +28,14 @@ function ChartCard({ chart: { title, unit, points }, color }) {
           <Text variant="label">{title}</Text>
           {hasTrend && (
             <Badge
-              label={`${formatSignedNumber(latestValue - points[0].value, 2)} ${unit}`}
+              label={`${formatSignedNumber(latestValue - points[0].value, 2)}${suffix}`}
               color={color}
             />
           )}
         </Row>
         <Text variant="numberLarge">
           {formatNumber(latestValue, 2)}
-          <Text> {unit}</Text>
+          <Text>{suffix}</Text>
         </Text>
       </Stack>
       {hasTrend ? (
@@ -43,7 +44,7 @@ function ChartCard({ chart: { title, unit, points }, color }) {
           caption={`Best set of each day, in ${unit}`}
           points={points}
           series={[{ key: 'value', color, type: 'area' }]}
-          formatReadout={({ value }) => `${formatNumber(value, 2)} ${unit}`}
+          formatReadout={({ value }) => `${formatNumber(value, 2)}${suffix}`}
           height={160}
         />
       ) : (

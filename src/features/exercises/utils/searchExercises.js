@@ -2,6 +2,7 @@ import Fuse from 'fuse.js';
 import deburr from 'lodash/deburr';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
+import xor from 'lodash/xor';
 
 const SYNONYMS = new Map([
   ['bb', 'barbell'],
@@ -15,7 +16,6 @@ const SYNONYMS = new Map([
 ]);
 const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 const MIN_FUZZY_TOKEN_LENGTH = 4;
-const MAX_FUZZY_SCORE_GAP = 0.1;
 
 function toSingular(word) {
   return word.replace(/(ch|sh|ss)es$/, '$1').replace(/(.[^s])s$/, '$1');
@@ -46,12 +46,17 @@ function createIndexEntry(exercise) {
   };
 }
 
-/** Returns the exercises in which each of `matchers` accepts a token, best match first. */
-function rankMatches(entries, matchers, exactKey) {
+function hasTokenWithPrefix(tokens, prefix) {
+  return tokens.some((token) => token.startsWith(prefix));
+}
+
+/** Returns the exercises that have a word starting with each of `queryTokens`, best match first. */
+function rankMatches(entries, queryTokens) {
+  const exactKey = queryTokens.join('');
   const matches = entries.flatMap(({ exercise, exactKeys, scopes }) => {
     if (exactKeys.includes(exactKey)) return { exercise, rank: 0 };
     const scopeIndex = scopes.findIndex((tokens) =>
-      matchers.every((isMatch) => tokens.some(isMatch)),
+      queryTokens.every((queryToken) => hasTokenWithPrefix(tokens, queryToken)),
     );
     return scopeIndex < 0 ? [] : { exercise, rank: scopeIndex + 1 };
   });
@@ -59,18 +64,15 @@ function rankMatches(entries, matchers, exactKey) {
   return sortBy(matches, sortKeys).map(({ exercise }) => exercise);
 }
 
-function createPrefixMatcher(queryToken) {
-  return (token) => token.startsWith(queryToken);
-}
-
-function createFuzzyMatcher(queryToken, vocabularyIndex) {
-  if (queryToken.length < MIN_FUZZY_TOKEN_LENGTH) return createPrefixMatcher(queryToken);
-  const results = vocabularyIndex.search(queryToken);
-  const closeResults = results.filter(
-    ({ score }) => score - results[0].score < MAX_FUZZY_SCORE_GAP,
-  );
-  const closeTokens = new Set(closeResults.map(({ item }) => item));
-  return (token) => closeTokens.has(token);
+/** Returns the indexed word closest to `queryToken`, or `queryToken` when none is close. */
+function correctToken(queryToken, vocabularyIndex) {
+  if (queryToken.length < MIN_FUZZY_TOKEN_LENGTH) return queryToken;
+  // fuse.js scores two swapped letters like two wrong ones, so the letters used break a tie.
+  const [closestResult] = sortBy(vocabularyIndex.search(queryToken), [
+    'score',
+    ({ item }) => xor([...item], [...queryToken]).length,
+  ]);
+  return closestResult?.item ?? queryToken;
 }
 
 /**
@@ -85,11 +87,14 @@ export function createExerciseSearch(exercises) {
 
   return function searchExercises(query) {
     const queryTokens = tokenizeText(query);
-    const exactKey = queryTokens.join('');
-    const prefixMatches = rankMatches(entries, queryTokens.map(createPrefixMatcher), exactKey);
-    if (prefixMatches.length > 0) return prefixMatches;
+    const matches = rankMatches(entries, queryTokens);
+    if (matches.length > 0) return matches;
 
-    const matchers = queryTokens.map((token) => createFuzzyMatcher(token, getVocabularyIndex()));
-    return rankMatches(entries, matchers, exactKey);
+    const correctedTokens = queryTokens.map((token) =>
+      entries.some(({ scopes }) => hasTokenWithPrefix(scopes.at(-1), token))
+        ? token
+        : correctToken(token, getVocabularyIndex()),
+    );
+    return rankMatches(entries, correctedTokens);
   };
 }

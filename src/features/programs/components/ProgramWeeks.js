@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { Notice } from '../../../shared/components';
-import { colors } from '../../../shared/theme';
+import { Notice, Skeleton } from '../../../shared/components';
+import { colors, sizes } from '../../../shared/theme';
 import { useExercises } from '../../exercises';
 import { formatOrigin } from '../utils/formatting';
 import { listWeekDays } from '../utils/programDays';
 import { ProgramDayCard } from './ProgramDayCard';
 import { WeekPager } from './WeekPager';
 
+const DAY_CARD_HEIGHT = 95;
+
 function PagedWeek({ progress: { program, statusByDayId }, initialWeek }) {
   const navigation = useNavigation();
-  const { exercisesById } = useExercises();
+  const { exercisesById, isPending } = useExercises();
   const [selectedWeek, setSelectedWeek] = useState(initialWeek);
   const week = Math.min(selectedWeek, program.weeks);
   const days = listWeekDays(program.days, week);
+  if (isPending)
+    return <Skeleton heights={[...days.map(() => DAY_CARD_HEIGHT), sizes.touchTarget]} />;
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   Badge,
   Button,
@@ -19,10 +20,24 @@ import { useProgramActions } from '../hooks/useProgramActions';
 import { useProgramProgress } from '../hooks/usePrograms';
 import { formatSchedule } from '../utils/formatting';
 
-export function ProgramDetailScreen({ navigation, route }) {
-  const { programId } = route.params;
-  const { data: progress, isPending } = useProgramProgress(programId);
-  const { activateProgram } = useProgramActions();
+function PrimaryAction({ progress: { program, nextDay } }) {
+  const navigation = useNavigation();
+  const { activateProgram, restartProgram } = useProgramActions();
+
+  if (!nextDay) return <Button label="Run it again" onPress={() => restartProgram(program)} />;
+  if (program.status !== 'active') {
+    return <Button label="Make active" onPress={() => activateProgram(program)} />;
+  }
+  return (
+    <Button
+      label="Edit program"
+      onPress={() => navigation.navigate('ProgramEditor', { programId: program.id })}
+    />
+  );
+}
+
+export function ProgramDetailScreen({ route }) {
+  const { data: progress, isPending } = useProgramProgress(route.params.programId);
   if (!progress) return <ProgramFallbackScreen isPending={isPending} />;
 
   const { program, doneCount } = progress;
@@ -32,17 +47,9 @@ export function ProgramDetailScreen({ navigation, route }) {
       <ProgramMenu progress={progress} />
     </DetailHeader>
   );
-  const footer = isActive ? (
-    <Button
-      label="Edit program"
-      onPress={() => navigation.navigate('ProgramEditor', { programId })}
-    />
-  ) : (
-    <Button label="Make active" onPress={() => activateProgram(program)} />
-  );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={<PrimaryAction progress={progress} />}>
       <Stack gap="xs">
         <Text variant="headline" role="heading">
           {program.title}

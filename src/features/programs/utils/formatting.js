@@ -30,7 +30,7 @@ export function formatRepsTarget(repsTarget, { distanceUnit }) {
 /** Returns "4 × 4–6 @ 8 · rest 3:00". */
 export function formatItemTargets({ sets, repsTarget, rpeTarget, restSec }, units) {
   const rpeText = rpeTarget ? ` @ ${rpeTarget}` : '';
-  const restText = restSec && sets > 1 ? ` · rest ${formatClock(restSec)}` : '';
+  const restText = restSec && sets > 1 ? ` · rest\u00a0${formatClock(restSec)}` : '';
   return `${sets} × ${formatRepsTarget(repsTarget, units)}${rpeText}${restText}`;
 }
 
@@ -39,9 +39,9 @@ export function formatWeekLabel({ weeks, days }, week) {
   return `Week ${week} of ${weeks}${isDeloadWeek(days, week) ? ' · deload' : ''}`;
 }
 
-/** Returns "8 weeks · 4 days a week". */
+/** Returns "8 weeks × 4 days". */
 export function formatSchedule({ weeks, daysPerWeek }) {
-  return `${formatCount(weeks, 'week')} · ${formatCount(daysPerWeek, 'day')} a week`;
+  return `${formatCount(weeks, 'week')} × ${formatCount(daysPerWeek, 'day')}`;
 }
 
 export function formatOrigin({ source, assignedByName }) {
