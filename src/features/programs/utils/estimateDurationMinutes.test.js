@@ -1,0 +1,19 @@
+import { buildProgramItem } from '../../../../test/programFactories';
+import { estimateDurationMinutes } from './estimateDurationMinutes';
+
+// The feature's index also exports components, which need React Native.
+jest.mock('../../sessions', () => jest.requireActual('../../sessions/utils/parseRepsTarget'));
+
+test('adds setup, sets and the rests between them', () => {
+  expect(estimateDurationMinutes([buildProgramItem({ sets: 5, restSec: 180 })])).toBe(20);
+});
+
+test('a superset rests once a round', () => {
+  const item = buildProgramItem({ sets: 5, restSec: 180, supersetGroup: 1 });
+
+  expect(estimateDurationMinutes([item, item])).toBe(25);
+});
+
+test('a timed set takes its target time', () => {
+  expect(estimateDurationMinutes([buildProgramItem({ sets: 1, repsTarget: '28 min' })])).toBe(30);
+});
