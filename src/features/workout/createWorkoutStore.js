@@ -43,15 +43,13 @@ export function createWorkoutStore(recordStore, handleWriteFailure) {
   }
 
   async function restoreWorkout() {
-    let workout = null;
     try {
-      workout = await recordStore.storage.readValue(STORAGE_KEY);
-      store.setState({ workout });
+      store.setState({ workout: await recordStore.storage.readValue(STORAGE_KEY) });
       await clearCompletedWorkout();
     } finally {
       store.setState({ isLoaded: true });
     }
-    if (getWorkout()) await writeRecords(workout);
+    if (getWorkout()) await writeRecords(getWorkout());
   }
 
   function setWorkout(workout) {

@@ -1,6 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import isNil from 'lodash/isNil';
-import omitBy from 'lodash/omitBy';
 import property from 'lodash/property';
 import union from 'lodash/union';
 import { getMonth } from '../../../shared/utils/days';
@@ -9,6 +7,8 @@ import { isRecordCandidate } from './personalRecords';
 import { joinCompletedSessions } from './sets';
 
 const MAX_RECENT_MONTH_COUNT = 12;
+const VALUE_NAMES = ['weightKg', 'reps', 'rpe', 'durationSec', 'distanceM'];
+
 // A set of more than 12 reps has no one-rep max, so more reps do not imply a better estimate.
 const SET_MEASURES = [
   property('reps'),
@@ -28,8 +28,9 @@ const SET_MEASURES = [
  */
 export const EMPTY_EXERCISE_SUMMARY = { lastSets: [], bestSets: [], recentMonths: [] };
 
-function pickValues({ weightKg, reps, rpe, durationSec, distanceM }) {
-  return omitBy({ weightKg, reps, rpe, durationSec, distanceM }, isNil);
+function pickValues(set) {
+  const names = VALUE_NAMES.filter((name) => set[name] !== null);
+  return Object.fromEntries(names.map((name) => [name, set[name]]));
 }
 
 function isBestAtWeight(set, bestSets) {

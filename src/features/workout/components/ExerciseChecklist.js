@@ -1,98 +1,41 @@
-import Check from 'lucide-react-native/icons/check';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Row, Text, Touchable } from '../../../shared/components';
-import { applyOpacity, colors, radius, sizes, spacing } from '../../../shared/theme';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../../../shared/theme';
 import { getExercise } from '../../sessions';
-import { useWorkoutStore } from '../hooks/useWorkoutStore';
-import { selectItem } from '../utils/itemTransitions';
+import { CHECKLIST_ROW_HEIGHT } from '../hooks/useWorkoutLayout';
 import { getWorkoutAccent } from '../utils/labels';
-import { findItemOfSet, isCompleted, isPending, isWarmUp } from '../utils/selectors';
+import { findItemOfSet } from '../utils/selectors';
+import { ChecklistRow } from './ChecklistRow';
 
-export const CHECKLIST_ROW_HEIGHT = sizes.touchTarget;
-
-const DISC_SIZE = 24;
-
-function SetDots({ sets, accent }) {
-  return sets.map((set) => (
-    <View
-      key={set.id}
-      style={[
-        styles.dot,
-        isWarmUp(set) && styles.warmUpDot,
-        set.status === 'skipped' && styles.skippedDot,
-        isCompleted(set) && { backgroundColor: accent },
-      ]}
-    />
-  ));
+function OverflowFade() {
+  return (
+    <View style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="checklistFade" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
+            <Stop offset="1" stopColor={colors.background} stopOpacity={0.9} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#checklistFade)" />
+      </Svg>
+    </View>
+  );
 }
 
-const ChecklistRow = memo(function ChecklistRow({
-  item,
-  name,
-  number,
-  accent,
-  isCurrent,
+/** The workout's exercises. Beyond `maxRowCount` the list scrolls, and follows the current one. */
+export const ExerciseChecklist = memo(function ExerciseChecklist({
+  workout,
+  exercisesById,
+  maxRowCount,
   onOpenSheet,
 }) {
-  const { applyTransition } = useWorkoutStore();
-  const completedCount = item.sets.filter(isCompleted).length;
-  const isFinished = completedCount > 0 && !item.sets.some(isPending);
-  const highlight = {
-    borderColor: applyOpacity(accent, 0.3),
-    backgroundColor: applyOpacity(accent, 0.1),
-  };
-
-  return (
-    <Row gap="none" align="stretch" style={styles.row}>
-      {isCurrent && <View style={[StyleSheet.absoluteFill, styles.highlight, highlight]} />}
-      {item.isLinkedToNext && <View style={styles.supersetLink} />}
-      <Touchable
-        label={`Go to ${name}`}
-        haptic="selection"
-        onPress={() => applyTransition(selectItem, item.id)}
-        style={styles.exercise}
-      >
-        <View
-          style={[
-            styles.disc,
-            isCurrent && { borderColor: accent },
-            isFinished && { borderColor: accent, backgroundColor: accent },
-          ]}
-        >
-          {isFinished ? (
-            <Check size={14} strokeWidth={3} color={colors.background} />
-          ) : (
-            <Text variant="metric" color={isCurrent && accent} allowFontScaling={false}>
-              {number}
-            </Text>
-          )}
-        </View>
-        <Text
-          variant="bodyStrong"
-          color={!isCurrent && colors.textSecondary}
-          numberOfLines={1}
-          isFlexible
-        >
-          {name}
-        </Text>
-      </Touchable>
-      <Touchable
-        label={`Sets of ${name}, ${completedCount} of ${item.sets.length} done`}
-        onPress={() => onOpenSheet({ name: 'sets', itemId: item.id })}
-        style={styles.dots}
-      >
-        <SetDots sets={item.sets} accent={accent} />
-      </Touchable>
-    </Row>
-  );
-});
-
-/** The workout's exercises with a dot for each set. Within `maxHeight` it follows the current one. */
-export function ExerciseChecklist({ workout, exercisesById, maxHeight, onOpenSheet }) {
   const scrollRef = useRef(null);
-  const currentIndex = workout.items.indexOf(findItemOfSet(workout, workout.currentSetId));
-  const leadingRowCount = maxHeight >= 3 * CHECKLIST_ROW_HEIGHT ? 1 : 0;
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const { items } = workout;
+  const currentIndex = items.indexOf(findItemOfSet(workout, workout.currentSetId));
+  const leadingRowCount = maxRowCount > 2 ? 1 : 0;
 
   useEffect(() => {
     if (currentIndex < 0) return undefined;
@@ -101,68 +44,38 @@ export function ExerciseChecklist({ workout, exercisesById, maxHeight, onOpenShe
     return () => cancelAnimationFrame(frame);
   }, [currentIndex, leadingRowCount]);
 
+  function handleScroll({ nativeEvent }) {
+    setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.y / CHECKLIST_ROW_HEIGHT));
+  }
+
   return (
-    <ScrollView
-      ref={scrollRef}
-      nestedScrollEnabled
-      bounces={false}
-      style={[styles.list, { maxHeight }]}
-    >
-      {workout.items.map((item, index) => (
-        <ChecklistRow
-          key={item.id}
-          item={item}
-          name={getExercise(exercisesById, item.exerciseId).name}
-          number={index + 1}
-          accent={getWorkoutAccent(workout)}
-          isCurrent={index === currentIndex}
-          onOpenSheet={onOpenSheet}
-        />
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={scrollRef}
+        nestedScrollEnabled
+        bounces={false}
+        snapToInterval={CHECKLIST_ROW_HEIGHT}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        style={{ maxHeight: maxRowCount * CHECKLIST_ROW_HEIGHT }}
+      >
+        {items.map((item, index) => (
+          <ChecklistRow
+            key={item.id}
+            item={item}
+            name={getExercise(exercisesById, item.exerciseId).name}
+            number={index + 1}
+            accent={getWorkoutAccent(workout)}
+            isCurrent={index === currentIndex}
+            onOpenSheet={onOpenSheet}
+          />
+        ))}
+      </ScrollView>
+      {firstVisibleIndex + maxRowCount < items.length && <OverflowFade />}
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0 },
-  row: { height: CHECKLIST_ROW_HEIGHT },
-  highlight: { borderRadius: radius.inset + 2, borderWidth: 1 },
-  exercise: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.md,
-  },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-  },
-  supersetLink: {
-    position: 'absolute',
-    left: spacing.md + DISC_SIZE / 2 - 1,
-    top: (CHECKLIST_ROW_HEIGHT + DISC_SIZE) / 2,
-    width: 2,
-    height: CHECKLIST_ROW_HEIGHT - DISC_SIZE,
-    backgroundColor: colors.teal,
-  },
-  dots: {
-    minWidth: 64,
-    maxWidth: 110,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-  },
-  dot: { width: 7, height: 7, borderRadius: radius.full, backgroundColor: colors.borderStrong },
-  warmUpDot: { width: 4, height: 4 },
-  skippedDot: { height: 2 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 34, pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text, Touchable } from '../../../shared/components';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -8,7 +9,7 @@ import { useLocalValue } from '../../../storage';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 /** Offers the notification permission during a rest and then, once, Android's exact alarms. */
-export function RestAlertPrompt({ isResting }) {
+export const RestAlertPrompt = memo(function RestAlertPrompt({ isResting }) {
   const { notifications, crashReporter } = useServices();
   const { status, requestPermission } = useNotificationPermission();
   const {
@@ -49,7 +50,7 @@ export function RestAlertPrompt({ isResting }) {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   prompt: { borderRadius: radius.row, backgroundColor: applyOpacity(colors.teal, 0.1) },

@@ -27,7 +27,7 @@ export function ResumeWorkoutBar() {
           {workout.title}
         </Text>
         <Text variant="metric" numberOfLines={1}>
-          <ElapsedTime startedAtMs={workout.startedAtMs} /> · {completedCount}/{totalCount} sets
+          <ElapsedTime startedAtMs={workout.startedAtMs} /> · {completedCount}/{totalCount} done
         </Text>
       </Stack>
       {workout.timer ? (

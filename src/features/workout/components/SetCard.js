@@ -8,14 +8,11 @@ import { colors, radius, sizes, spacing } from '../../../shared/theme';
 import { formatFormCheck, formatSet, SetFields } from '../../sessions';
 import { useWorkoutStore } from '../hooks/useWorkoutStore';
 import { formatSetPosition } from '../utils/labels';
+import { hasDraft, isCompleted, isPending } from '../utils/selectors';
 import { changeDraft } from '../utils/setTransitions';
 import { PlateDiagram } from './PlateDiagram';
 
-const MAX_HEADLINE_LENGTH = 20;
-const STATUS_CAPTIONS = {
-  completed: 'Logged. Change a value to correct it',
-  skipped: 'Skipped. Tap Done to log it after all',
-};
+const MAX_HEADLINE_LENGTH = 18;
 const LOAD_CAPTIONS = {
   per_dumbbell: 'Weight is per dumbbell',
   added: 'Weight is added to your body weight',
@@ -31,6 +28,17 @@ function describeReference({ set, item, targetText, lastSet, exercise, units }) 
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+function getCaption({ set, values, reason }) {
+  if (isCompleted(set) && hasDraft(set)) {
+    return { text: 'Tap Save set to keep this change', color: colors.amber };
+  }
+  const formCheckText = formatFormCheck(values);
+  if (formCheckText) return { text: formCheckText, color: colors.green };
+  if (isCompleted(set))
+    return { text: 'Logged. Change a value to correct it', color: colors.green };
+  return { text: isPending(set) ? reason : 'Skipped. Tap Done to log it after all' };
 }
 
 function SetCardToolbar({ resolvedSet: { set, item }, accent, onOpenSheet }) {
@@ -60,10 +68,9 @@ function SetCardToolbar({ resolvedSet: { set, item }, accent, onOpenSheet }) {
 }
 
 function SetCardHeading({ resolvedSet, isCompact }) {
-  const { set, exercise, reason, values } = resolvedSet;
+  const { exercise } = resolvedSet;
   const reference = describeReference(resolvedSet);
-  const formCheckText = formatFormCheck(values);
-  const isHighlighted = Boolean(formCheckText) || set.status === 'completed';
+  const caption = getCaption(resolvedSet);
   return (
     <Stack gap="none">
       <Text
@@ -80,8 +87,8 @@ function SetCardHeading({ resolvedSet, isCompact }) {
           {reference}
         </Text>
       )}
-      <Text variant="caption" color={isHighlighted && colors.green} align="center">
-        {formCheckText ?? STATUS_CAPTIONS[set.status] ?? reason}
+      <Text variant="caption" color={caption.color} align="center">
+        {caption.text}
       </Text>
     </Stack>
   );
@@ -95,7 +102,7 @@ export function SetCard({ resolvedSet, accent, hasRestEnded, isCompact, onOpenSh
   const loadCaption = LOAD_CAPTIONS[exercise.loadType];
 
   return (
-    <Card style={[styles.card, hasRestEnded && styles.restEnded]}>
+    <Card style={[styles.card, isCompact && styles.compactCard, hasRestEnded && styles.restEnded]}>
       <SetCardToolbar resolvedSet={resolvedSet} accent={accent} onOpenSheet={openItemSheet} />
       <Stack gap="sm">
         <SetCardHeading resolvedSet={resolvedSet} isCompact={isCompact} />
@@ -147,6 +154,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     borderRadius: radius.sheet,
   },
+  compactCard: { gap: 0, paddingTop: 0, marginBottom: -spacing.xs },
   restEnded: { borderColor: colors.green },
   toolbar: { zIndex: 1, marginBottom: -spacing.lg + 2, marginHorizontal: -spacing.xs },
   position: {

@@ -46,7 +46,7 @@ function AdjustButton({ offsetSec }) {
 /** The ring of a rest or of a timed set, between its two adjustment buttons. */
 export function TimerDial({ timer, accent }) {
   const { width } = useWindowDimensions();
-  const size = Math.min(MAX_RING_SIZE, width - 2 * (spacing.gutter + BUTTON_SIZE + spacing.xs));
+  const size = Math.min(MAX_RING_SIZE, width - 2 * (spacing.gutter + BUTTON_SIZE + spacing.sm));
   return (
     <Row gap="none" justify="space-between" style={styles.dial}>
       <AdjustButton offsetSec={-ADJUSTMENT_SEC} />

@@ -1,30 +1,31 @@
 import Check from 'lucide-react-native/icons/check';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, Stack, Text, Touchable } from '../../../shared/components';
 import { applyOpacity, spacing } from '../../../shared/theme';
 import { MuscleMap } from '../../exercises';
 import { formatSet } from '../../sessions';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useWorkoutStore } from '../hooks/useWorkoutStore';
 import { formatSetPosition } from '../utils/labels';
 import { buildCompletion } from '../utils/resolveItem';
 import { isPending } from '../utils/selectors';
 import { completeSet, selectSet } from '../utils/setTransitions';
-import { DOUBLE_TAP_INTERVAL_MS } from './WorkoutFooter';
 
 const MAP_HEIGHT = 76;
+const MAP_DELAY_MS = 200;
 
-/** The set after the rest. A tap opens its card, and the check logs it without ending the rest first. */
-export function UpNextCard({ resolvedSet, accent, isCompact }) {
+function UpNextContent({ resolvedSet, accent, isCompact }) {
   const { applyTransition } = useWorkoutStore();
   const { set, item, exercise, values, units, isValid } = resolvedSet;
   const setText = formatSet(values, exercise, units);
-  const isSettled = useDebouncedValue(set.id, DOUBLE_TAP_INTERVAL_MS, null) === set.id;
-  // The muscle map has hundreds of paths, so it mounts after the timer has been painted.
-  const mappedExercise = useDebouncedValue(exercise, DOUBLE_TAP_INTERVAL_MS, null);
+  const isGuarded = useDoubleTapGuard(set.id);
+  // The muscle map has hundreds of paths, so it mounts last.
+  const mappedExercise = useDebouncedValue(exercise, MAP_DELAY_MS, null);
 
   return (
-    <Card style={styles.card}>
+    <>
       <Touchable
         label={`Up next: ${exercise.name}, ${setText}`}
         onPress={() => applyTransition(selectSet, set.id)}
@@ -58,23 +59,38 @@ export function UpNextCard({ resolvedSet, accent, isCompact }) {
           label="Log next set"
           color={accent}
           haptic="impact"
-          disabled={!isSettled}
+          disabled={isGuarded}
           isPlain
           onPress={() => applyTransition(completeSet, buildCompletion(resolvedSet), Date.now())}
           style={{ backgroundColor: applyOpacity(accent, 0.14) }}
         />
       )}
+    </>
+  );
+}
+
+/**
+ * The set after the rest. A tap opens its card, and the check logs it as suggested. The content
+ * renders after the timer has been painted.
+ */
+export function UpNextCard(props) {
+  const isContentVisible = useDeferredValue(true, false);
+  return (
+    <Card style={[styles.card, props.isCompact && styles.compactCard]}>
+      {isContentVisible && <UpNextContent {...props} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: MAP_HEIGHT + 2 * (spacing.md + 1),
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
+  compactCard: { minHeight: 82 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   map: { minWidth: MAP_HEIGHT, height: MAP_HEIGHT },
 });

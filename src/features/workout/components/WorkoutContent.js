@@ -1,21 +1,25 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeferredValue, useEffect } from 'react';
 import { EmptyState } from '../../../shared/components';
+import { useWorkoutLayout } from '../hooks/useWorkoutLayout';
+import { useWorkout } from '../hooks/useWorkoutStore';
 import { getWorkoutAccent } from '../utils/labels';
 import { resolveSet } from '../utils/resolveItem';
 import { CompletedSetBanner } from './CompletedSetBanner';
-import { CHECKLIST_ROW_HEIGHT, ExerciseChecklist } from './ExerciseChecklist';
+import { ExerciseChecklist } from './ExerciseChecklist';
 import { RestAlertPrompt } from './RestAlertPrompt';
 import { WorkoutStage } from './WorkoutStage';
 
-// The header, a barbell lift's card with its actions, and the footer.
-const RESERVED_HEIGHT = 650;
+export function WorkoutContent({ context, scrollRef, onOpenSheet }) {
+  const { checklistRowCount, isCompact } = useWorkoutLayout();
+  const workout = useWorkout();
+  // The checklist follows after the card or the timer has been painted.
+  const deferredWorkout = useDeferredValue(workout);
 
-/** The checklist gets the height that the card leaves. On a short phone it follows the card. */
-export function WorkoutContent({ workout, resolvedSet, context, onOpenSheet }) {
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: 0 }));
+    return () => cancelAnimationFrame(frame);
+  }, [scrollRef, deferredWorkout.currentSetId]);
 
   if (workout.items.length === 0) {
     return (
@@ -28,16 +32,14 @@ export function WorkoutContent({ workout, resolvedSet, context, onOpenSheet }) {
     );
   }
 
-  const spareHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const isCompact = spareHeight < 1.5 * CHECKLIST_ROW_HEIGHT;
   const isResting = workout.timer?.status === 'expanded' && !workout.timer.completion;
   const announcedSet = resolveSet(workout, workout.announcedSetId, context);
-  const bannerHeight = announcedSet && !isResting ? CHECKLIST_ROW_HEIGHT : 0;
+  const bannerRowCount = announcedSet && !isResting ? 1 : 0;
   const checklist = (
     <ExerciseChecklist
-      workout={workout}
+      workout={deferredWorkout}
       exercisesById={context.exercisesById}
-      maxHeight={isCompact ? undefined : Math.max(CHECKLIST_ROW_HEIGHT, spareHeight - bannerHeight)}
+      maxRowCount={isCompact ? workout.items.length : checklistRowCount - bannerRowCount}
       onOpenSheet={onOpenSheet}
     />
   );
@@ -48,7 +50,7 @@ export function WorkoutContent({ workout, resolvedSet, context, onOpenSheet }) {
       {announcedSet && <CompletedSetBanner resolvedSet={announcedSet} isCompact={isCompact} />}
       <WorkoutStage
         workout={workout}
-        resolvedSet={resolvedSet}
+        resolvedSet={resolveSet(workout, workout.currentSetId, context)}
         isCompact={isCompact}
         onOpenSheet={onOpenSheet}
       />

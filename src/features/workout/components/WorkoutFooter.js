@@ -1,16 +1,15 @@
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, playHaptic, ProgressBar, Row, Text, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { useWorkoutStore } from '../hooks/useWorkoutStore';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useWorkoutLayout } from '../hooks/useWorkoutLayout';
+import { useWorkout, useWorkoutStore } from '../hooks/useWorkoutStore';
 import { getWorkoutAccent } from '../utils/labels';
-import { buildCompletion } from '../utils/resolveItem';
+import { buildCompletion, resolveSet } from '../utils/resolveItem';
 import { getLastSetTimeMs, getPrimaryAction, getProgress } from '../utils/selectors';
 import { completeSet, correctSet, selectDueSet } from '../utils/setTransitions';
 import { clearTimer, expandTimer, stopCountdown } from '../utils/timerTransitions';
 import { TimerStatus } from './TimerStatus';
-
-export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 function WorkoutProgress({ workout }) {
   const { applyTransition } = useWorkoutStore();
@@ -43,22 +42,28 @@ function WorkoutProgress({ workout }) {
 }
 
 /** The progress bar and the one primary button. */
-export function WorkoutFooter({ workout, resolvedSet, onAddExercise, onFinish }) {
+export function WorkoutFooter({ context, onOpenSheet, onFinish }) {
+  const workout = useWorkout();
   const { applyTransition } = useWorkoutStore();
   const actionName = getPrimaryAction(workout);
-  // The button changes its meaning under the thumb, so it ignores presses just after a change.
-  const actionKey = `${actionName}/${getLastSetTimeMs(workout)}`;
-  const isSettled = useDebouncedValue(actionKey, DOUBLE_TAP_INTERVAL_MS) === actionKey;
+  const isGuarded = useDoubleTapGuard(`${actionName}/${getLastSetTimeMs(workout)}`);
+  const { isCompact } = useWorkoutLayout();
+  const shouldShowProgress = workout.items.length > 0 && (!isCompact || workout.timer !== null);
 
   function submitSet(transition) {
     Keyboard.dismiss();
+    const resolvedSet = resolveSet(workout, workout.currentSetId, context);
     if (resolvedSet.isValid) applyTransition(transition, buildCompletion(resolvedSet), Date.now());
     else playHaptic('warning');
   }
 
   const color = getWorkoutAccent(workout);
   const buttonProps = {
-    addExercise: { label: 'Add exercise', color, onPress: onAddExercise },
+    addExercise: {
+      label: 'Add exercise',
+      color,
+      onPress: () => onOpenSheet({ name: 'addExercise' }),
+    },
     completeSet: { label: 'Done', color, onPress: () => submitSet(completeSet) },
     correctSet: { label: 'Save set', color, onPress: () => submitSet(correctSet) },
     stopCountdown: {
@@ -81,8 +86,8 @@ export function WorkoutFooter({ workout, resolvedSet, onAddExercise, onFinish })
 
   return (
     <>
-      {workout.items.length > 0 && <WorkoutProgress workout={workout} />}
-      <Button disabled={!isSettled && actionName !== 'correctSet'} {...buttonProps[actionName]} />
+      {shouldShowProgress && <WorkoutProgress workout={workout} />}
+      <Button disabled={isGuarded && actionName !== 'correctSet'} {...buttonProps[actionName]} />
     </>
   );
 }

@@ -23,3 +23,7 @@ export function useWorkoutStore() {
 export function useWorkoutState(selector) {
   return useStore(useWorkoutStore(), selector);
 }
+
+export function useWorkout() {
+  return useWorkoutState((state) => state.workout);
+}

@@ -1,79 +1,48 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useEffect, useState } from 'react';
-import { DetailHeader, EmptyState, IconButton, Screen, Skeleton } from '../../../shared/components';
+import { useEffect, useRef, useState } from 'react';
+import { EmptyState, Screen, Skeleton } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
-import { ElapsedTime } from '../components/ClockTexts';
 import { IdleWorkoutSheet } from '../components/sheets/IdleWorkoutSheet';
 import { WorkoutSheets } from '../components/sheets/WorkoutSheets';
 import { WorkoutContent } from '../components/WorkoutContent';
 import { WorkoutFooter } from '../components/WorkoutFooter';
+import { WorkoutHeader } from '../components/WorkoutHeader';
 import { useEndWorkout } from '../hooks/useEndWorkout';
 import { useWorkoutContext } from '../hooks/useWorkoutContext';
 import { useWorkoutState, useWorkoutStore } from '../hooks/useWorkoutStore';
-import { resolveSet } from '../utils/resolveItem';
 import { findPendingSetId, hasCompletedSets } from '../utils/selectors';
 
-function ActiveWorkout({ workout, context, onMinimize }) {
+/** Each part subscribes to the workout itself, so that logging a set does not re-render the frame. */
+function ActiveWorkout({ context }) {
+  const { getState } = useWorkoutStore();
   const { finishWorkout } = useEndWorkout();
   const [sheet, setSheet] = useState(null);
-  const resolvedSet = resolveSet(workout, workout.currentSetId, context);
+  const scrollRef = useRef(null);
 
   function requestFinish() {
+    const { workout } = getState();
     const isComplete = hasCompletedSets(workout) && !findPendingSetId(workout.items);
     return isComplete ? finishWorkout() : setSheet({ name: 'finish' });
   }
 
-  const header = (
-    <DetailHeader
-      title={workout.title}
-      subtitle={<ElapsedTime startedAtMs={workout.startedAtMs} />}
-      backIcon={ChevronDown}
-      backLabel="Minimise"
-      onBack={onMinimize}
-    >
-      <IconButton
-        icon={Ellipsis}
-        label="Workout options"
-        onPress={() => setSheet({ name: 'workoutMenu' })}
-      />
-    </DetailHeader>
-  );
-  const footer = (
-    <WorkoutFooter
-      workout={workout}
-      resolvedSet={resolvedSet}
-      onAddExercise={() => setSheet({ name: 'addExercise' })}
-      onFinish={requestFinish}
-    />
-  );
-
+  const partProps = { context, onOpenSheet: setSheet };
   return (
-    <Screen header={header} footer={footer}>
-      <WorkoutContent
-        workout={workout}
-        resolvedSet={resolvedSet}
-        context={context}
-        onOpenSheet={setSheet}
-      />
-      {sheet && (
-        <WorkoutSheets
-          sheet={sheet}
-          workout={workout}
-          context={context}
-          onOpenSheet={setSheet}
-          onFinish={requestFinish}
-        />
-      )}
-      <IdleWorkoutSheet workout={workout} />
+    <Screen
+      header={<WorkoutHeader onOpenMenu={() => setSheet({ name: 'workoutMenu' })} />}
+      footer={<WorkoutFooter onFinish={requestFinish} {...partProps} />}
+      scrollRef={scrollRef}
+    >
+      <WorkoutContent scrollRef={scrollRef} {...partProps} />
+      {sheet && <WorkoutSheets sheet={sheet} onFinish={requestFinish} {...partProps} />}
+      <IdleWorkoutSheet />
     </Screen>
   );
 }
 
 export function WorkoutScreen({ navigation }) {
-  const { workout, isLoaded } = useWorkoutState();
+  const isLoaded = useWorkoutState((state) => state.isLoaded);
+  const hasWorkout = useWorkoutState((state) => state.workout !== null);
   const { updateWorkout } = useWorkoutStore();
   const context = useWorkoutContext();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -83,12 +52,10 @@ export function WorkoutScreen({ navigation }) {
     return navigation.addListener('beforeRemove', () => updateWorkout({ isMinimized: true }));
   }, [isLoaded, navigation, updateWorkout]);
 
-  if (workout && context) {
-    return <ActiveWorkout workout={workout} context={context} onMinimize={navigation.popToTop} />;
-  }
+  if (hasWorkout && context) return <ActiveWorkout context={context} />;
   return (
-    <Screen header={<DetailHeader backIcon={ChevronDown} backLabel="Minimise" />}>
-      {isLoaded && !workout ? (
+    <Screen header={<WorkoutHeader />}>
+      {isLoaded && !hasWorkout ? (
         <EmptyState
           icon={CircleCheck}
           color={colors.green}

@@ -224,7 +224,7 @@ test('a mobility session on a very low day leaves the program day undone', async
   });
 
   await pressWhenEnabled('Start workout');
-  await pressButton('Mobility only');
+  await pressButton('Mobility');
   await pressButton('Done');
 
   expect(await readRecords('sessions')).toContainEqual(

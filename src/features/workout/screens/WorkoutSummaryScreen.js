@@ -17,6 +17,7 @@ import {
   useSession,
 } from '../../sessions';
 import { SessionNotesField } from '../components/SessionNotesField';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useWorkoutContext } from '../hooks/useWorkoutContext';
 import { describeVolumeChange } from '../utils/describeVolumeChange';
 import { getWorkoutAccent } from '../utils/labels';
@@ -77,11 +78,12 @@ export function WorkoutSummaryScreen({ navigation, route }) {
     from: addDays(route.params.date, -COMPARISON_DAY_COUNT),
   });
   const accent = getWorkoutAccent(route.params);
+  const isGuarded = useDoubleTapGuard(route.key, { isGuardedOnMount: true });
 
   return (
     <Screen
       footer={
-        <Button label="Done" color={accent} disabled={!detail} onPress={navigation.popToTop} />
+        <Button label="Done" color={accent} disabled={isGuarded} onPress={navigation.popToTop} />
       }
     >
       {context && detail && history ? (

@@ -4,6 +4,7 @@ const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
 
 export const isPending = ({ status }) => status === 'pending';
 export const isCompleted = ({ status }) => status === 'completed';
+export const hasDraft = ({ draft }) => Object.keys(draft).length > 0;
 export const isWarmUp = ({ type }) => type === 'warm_up';
 
 export function listSets({ items }) {
@@ -103,5 +104,5 @@ export function getPrimaryAction(workout) {
 
   const set = findSet(workout, currentSetId);
   if (!isCompleted(set)) return 'completeSet';
-  return Object.keys(set.draft).length > 0 ? 'correctSet' : 'continueWorkout';
+  return hasDraft(set) ? 'correctSet' : 'continueWorkout';
 }

@@ -1,12 +1,12 @@
 import { Button, Sheet, Text } from '../../../../shared/components';
-import { useWorkoutState, useWorkoutStore } from '../../hooks/useWorkoutStore';
+import { useWorkout, useWorkoutStore } from '../../hooks/useWorkoutStore';
 import { getWorkoutAccent } from '../../utils/labels';
 import { getLastSetTimeMs, hasCompletedSets } from '../../utils/selectors';
 
 /** Asks what to do with the workout in progress before another one starts. */
 export function ActiveWorkoutSheet({ onResume, onEnded, onClose }) {
   const { finishWorkout, discardWorkout } = useWorkoutStore();
-  const workout = useWorkoutState((state) => state.workout);
+  const workout = useWorkout();
   if (!workout) return null;
 
   const shouldSave = hasCompletedSets(workout);

@@ -31,7 +31,7 @@ export function FinishSheet({ workout, onClose }) {
   return (
     <ConfirmSheet
       title={`Finish with ${formatCount(pendingCount, 'set')} left?`}
-      message="The sets you logged are saved. The rest are left out."
+      message="The sets you logged are saved. The others are left out."
       confirmLabel="Finish workout"
       cancelLabel="Keep training"
       color={getWorkoutAccent(workout)}

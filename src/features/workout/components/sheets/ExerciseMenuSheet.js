@@ -26,6 +26,9 @@ export function ExerciseMenuSheet({ workout, context, resolvedItem, onOpenSheet,
   function restoreExercise() {
     if (getState().workout?.sessionId !== workout.sessionId) return;
     applyTransition(insertItems, [item], itemIndex);
+    const previousItem = workout.items[itemIndex - 1];
+    if (previousItem?.isLinkedToNext)
+      applyTransition(updateItem, previousItem.id, { isLinkedToNext: true });
   }
 
   function removeExercise() {

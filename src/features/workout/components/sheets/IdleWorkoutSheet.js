@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { ConfirmSheet } from '../../../../shared/components';
 import { useOnResume } from '../../../../shared/hooks/useOnResume';
 import { useEndWorkout } from '../../hooks/useEndWorkout';
-import { useWorkoutStore } from '../../hooks/useWorkoutStore';
+import { useWorkout, useWorkoutStore } from '../../hooks/useWorkoutStore';
 import { getWorkoutAccent } from '../../utils/labels';
 import { getLastSetTimeMs, hasCompletedSets, isIdle } from '../../utils/selectors';
 import { DiscardSheet } from './EndWorkoutSheets';
 
 /** Opens by itself when the user returns to a workout that was left open for hours. */
-export function IdleWorkoutSheet({ workout }) {
+export function IdleWorkoutSheet() {
+  const workout = useWorkout();
   const { updateWorkout } = useWorkoutStore();
   const { finishWorkout } = useEndWorkout();
   const [openedAtMs, setOpenedAtMs] = useState(Date.now);

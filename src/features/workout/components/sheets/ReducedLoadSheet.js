@@ -63,7 +63,7 @@ export function ReducedLoadSheet({ plan, advice, onStart, onClose }) {
       {advice.shouldOfferRecovery && (
         <Row gap="sm">
           <Chip
-            label="Mobility only"
+            label="Mobility"
             icon={PersonStanding}
             onPress={() => onStart(MOBILITY_PLAN)}
             style={styles.recoveryOption}

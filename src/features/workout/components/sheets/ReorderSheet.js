@@ -21,7 +21,7 @@ export function ReorderSheet({ workout, context, onClose }) {
         <Stack gap="none" isFlexible>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="metric">
-            {completedCount}/{totalCount} sets
+            {completedCount}/{totalCount} done
           </Text>
         </Stack>
         <IconButton

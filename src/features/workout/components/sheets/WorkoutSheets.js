@@ -1,3 +1,4 @@
+import { useWorkout } from '../../hooks/useWorkoutStore';
 import { resolveItem } from '../../utils/resolveItem';
 import { findItem } from '../../utils/selectors';
 import { DiscardSheet, FinishSheet } from './EndWorkoutSheets';
@@ -30,13 +31,15 @@ const SHEETS_BY_NAME = {
 
 /** Renders `sheet`: `{ name, itemId? }`. A sheet about one exercise receives its `resolvedItem`. */
 export function WorkoutSheets({ sheet: { name, itemId }, ...props }) {
-  const { workout, context, onOpenSheet } = props;
+  const workout = useWorkout();
+  const { context, onOpenSheet } = props;
   const item = findItem(workout, itemId);
   if (itemId && !item) return null;
 
   const SheetComponent = SHEETS_BY_NAME[name];
   return (
     <SheetComponent
+      workout={workout}
       resolvedItem={item && resolveItem(item, workout.loadFactor, context)}
       onClose={() => onOpenSheet(null)}
       {...props}
