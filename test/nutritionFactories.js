@@ -5,9 +5,9 @@ export function buildMeal(fields) {
     name: 'Rice',
     grams: 200,
     kcal: 260,
-    proteinG: 5,
+    proteinG: 5.4,
     carbsG: 56,
-    fatG: 1,
+    fatG: 0.6,
     source: 'search',
     ...fields,
   };

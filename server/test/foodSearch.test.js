@@ -33,6 +33,8 @@ test.each([
   ['oats', 'Oats, rolled, dry'],
   ['apple', 'Apple'],
   ['bananna', 'Banana'],
+  ['chicken', 'Chicken, roasted, with skin'],
+  ['steak', 'Beef steak, sirloin, cooked'],
   ['mlik', 'Milk, whole'],
   ['brocoli', 'Broccoli, raw'],
   ['tomatoes', 'Tomato'],

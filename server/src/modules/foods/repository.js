@@ -1,7 +1,9 @@
-import { sortBy, uniqBy } from 'lodash-es';
+import { sortBy, uniqBy, without } from 'lodash-es';
 import { toSnakeCaseKeys } from '../../database/identifierCase.js';
 import { listEquivalentGtins } from './barcodes.js';
 import { splitWords } from './splitWords.js';
+
+const MEAT_CUT_PATTERN = /^(breast|thigh|drumstick|wing|leg|steak|chop|fillet|tenderloin)s?$/;
 
 const UPSERT_FOODS_SQL = `
   insert into foods as stored
@@ -33,18 +35,20 @@ const REBUILD_TERMS_SQL = `
     using (word)`;
 
 /**
- * A name is indexed in parts. In "Chicken breast, cooked", the title precedes the first comma, its
- * head is "breast", and the rest is detail. Keywords are searchable but not shown.
+ * A name is indexed in parts. The title precedes the first comma, and the rest is detail. The head
+ * is the noun that says what the food is: "cake" in "Rice cake", "chicken" in "Chicken breast".
+ * Keywords are searchable but not shown.
  */
 function toFoodRow({ keywords, isCommon = false, ...food }) {
   const [title, ...details] = food.name.split(/[,(]/);
   const titleWords = splitWords(title);
+  const headWord = titleWords.findLast((word) => !MEAT_CUT_PATTERN.test(word)) ?? titleWords.at(-1);
   const joinWords = (texts) => splitWords(texts.join(' ')).join(' ');
   return toSnakeCaseKeys({
     ...food,
     isCommon,
-    headText: titleWords.at(-1) ?? '',
-    titleText: titleWords.slice(0, -1).join(' '),
+    headText: headWord ?? '',
+    titleText: without(titleWords, headWord).join(' '),
     detailText: joinWords([...details, food.brand]),
     keywordText: joinWords([food.aliases, keywords]),
   });

@@ -8,12 +8,13 @@ const MAX_WORD_COUNT = 8;
 const MAX_RESULT_COUNT = 30;
 const MAX_CUSTOM_FOOD_COUNT = 10;
 
+// The terms are JSON, which pg parses much faster than PostgreSQL arrays.
 const CANDIDATE_COLUMNS = `
   id, source, barcode, name, brand, aliases, per100g, portions, popularity,
-  tsvector_to_array(ts_filter(search_vector, '{a}')) as head_terms,
-  tsvector_to_array(ts_filter(search_vector, '{a,b}')) as title_terms,
-  tsvector_to_array(ts_filter(search_vector, '{c}')) as detail_terms,
-  tsvector_to_array(search_vector) as all_terms`;
+  to_json(tsvector_to_array(ts_filter(search_vector, '{a}'))) as head_terms,
+  to_json(tsvector_to_array(ts_filter(search_vector, '{a,b}'))) as title_terms,
+  to_json(tsvector_to_array(ts_filter(search_vector, '{c}'))) as detail_terms,
+  to_json(tsvector_to_array(search_vector)) as all_terms`;
 
 // One word can match 100,000 products. Each branch reads a bounded number of rows from its own
 // partial index: generic foods, frequently scanned products, and the remaining products.
