@@ -1,0 +1,4 @@
+export { ChatBubble } from './ChatBubble';
+export { ChatCard } from './ChatCard';
+export { ChatComposer } from './ChatComposer';
+export { ChatThread } from './ChatThread';
