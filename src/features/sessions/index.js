@@ -15,7 +15,6 @@ export { suggestDropWeightKg, suggestWarmUpSets } from './utils/derivedSets';
 export { describePersonalRecord } from './utils/describePersonalRecord';
 export { canEstimateOneRepMax, estimateOneRepMax } from './utils/estimateOneRepMax';
 export {
-  formatDistance,
   formatFormCheck,
   formatSessionDuration,
   formatSet,
@@ -36,4 +35,4 @@ export {
 } from './utils/sets';
 export { suggestSet } from './utils/suggestSet';
 export { EMPTY_EXERCISE_SUMMARY } from './utils/trainingSummary';
-export { calculateSessionTotals, calculateSetVolumeKg, calculateVolumeKg } from './utils/volume';
+export { calculateSessionTotals, calculateSetVolumeKg } from './utils/volume';

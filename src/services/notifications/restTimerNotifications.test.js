@@ -1,8 +1,14 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { restTimerActivity } from './restTimerActivity';
 import { restTimerNotifications } from './restTimerNotifications';
 
+jest.mock('expo-application', () => ({ applicationId: 'app.tercet.mobile' }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
@@ -71,6 +77,15 @@ test.each([
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test("opens the app's own exact-alarm setting", async () => {
+    await restTimerNotifications.openExactAlarmSettings();
+
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      { data: 'package:app.tercet.mobile' },
+    );
   });
 
   test('shows an ongoing notification with the end time, which the alert replaces', async () => {

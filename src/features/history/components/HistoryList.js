@@ -41,7 +41,7 @@ export function HistoryList({ header }) {
     <NoSessionsState
       icon={CalendarDays}
       title="No workouts yet"
-      message="Finish a workout and it appears here, or bring your history with you."
+      message="Finished workouts appear here."
     />
   ) : (
     <Skeleton heights={[84, 84, 84]} style={styles.section} />

@@ -1,12 +1,23 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../../shared/theme';
+import { Text, Touchable } from '../../../shared/components';
+import { colors, spacing } from '../../../shared/theme';
 import { getExercise } from '../../sessions';
 import { CHECKLIST_ROW_HEIGHT } from '../hooks/useWorkoutLayout';
 import { getWorkoutAccent } from '../utils/labels';
 import { findItemOfSet } from '../utils/selectors';
 import { ChecklistRow } from './ChecklistRow';
+
+function AddExerciseRow({ onPress }) {
+  return (
+    <Touchable label="Add another exercise" onPress={onPress} style={styles.addRow}>
+      <Plus size={20} color={colors.textTertiary} />
+      <Text color={colors.textTertiary}>Add another exercise</Text>
+    </Touchable>
+  );
+}
 
 function OverflowFade() {
   return (
@@ -57,7 +68,7 @@ export const ExerciseChecklist = memo(function ExerciseChecklist({
         snapToInterval={CHECKLIST_ROW_HEIGHT}
         scrollEventThrottle={16}
         onScroll={handleScroll}
-        style={{ maxHeight: maxRowCount * CHECKLIST_ROW_HEIGHT }}
+        style={Number.isFinite(maxRowCount) && { maxHeight: maxRowCount * CHECKLIST_ROW_HEIGHT }}
       >
         {items.map((item, index) => (
           <ChecklistRow
@@ -70,6 +81,7 @@ export const ExerciseChecklist = memo(function ExerciseChecklist({
             onOpenSheet={onOpenSheet}
           />
         ))}
+        <AddExerciseRow onPress={() => onOpenSheet({ name: 'addExercise' })} />
       </ScrollView>
       {firstVisibleIndex + maxRowCount < items.length && <OverflowFade />}
     </View>
@@ -77,5 +89,12 @@ export const ExerciseChecklist = memo(function ExerciseChecklist({
 });
 
 const styles = StyleSheet.create({
+  addRow: {
+    height: CHECKLIST_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md + 2,
+    paddingLeft: spacing.md + 2,
+  },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 34, pointerEvents: 'none' },
 });

@@ -39,7 +39,7 @@ export function WorkoutContent({ context, scrollRef, onOpenSheet }) {
     <ExerciseChecklist
       workout={deferredWorkout}
       exercisesById={context.exercisesById}
-      maxRowCount={isCompact ? workout.items.length : checklistRowCount - bannerRowCount}
+      maxRowCount={isCompact ? Infinity : checklistRowCount - bannerRowCount}
       onOpenSheet={onOpenSheet}
     />
   );
