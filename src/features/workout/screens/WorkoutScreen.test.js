@@ -16,6 +16,9 @@ import { BackgroundTasks } from '../BackgroundTasks';
 import { StartWorkoutButton } from '../components/StartWorkoutButton';
 import { routes } from '../routes';
 
+// A tick would update state outside act. The flows in e2e/ cover the displayed time.
+jest.mock('../hooks/useClock', () => ({ useClock: Date.now, useRemainingSec: () => 0 }));
+
 const SQUAT_ITEM = { exerciseId: 'back-squat', sets: 3, repsTarget: '4-6', rpeTarget: 8 };
 const HISTORY = { sessions: [buildSession()], setEntries: [buildSet({ reps: 6 })] };
 
