@@ -1,4 +1,4 @@
-import { create as createAxios } from 'axios';
+import axios from 'axios';
 import { ApiError } from './ApiError';
 import { sendRequest } from './sendRequest';
 
@@ -9,7 +9,7 @@ import { sendRequest } from './sendRequest';
  * @param tokenManager From `createTokenManager`. Without it, requests are anonymous.
  */
 export function createApiClient({ baseUrl, httpAdapter, tokenManager }) {
-  const http = createAxios({ baseURL: baseUrl, adapter: httpAdapter, validateStatus: null });
+  const requestDefaults = { baseURL: baseUrl, adapter: httpAdapter, validateStatus: null };
 
   /** Runs `transport({ headers, signal })` with the bearer token, refreshing once after a 401. */
   async function sendAuthorizedRequest(transport, options) {
@@ -31,7 +31,8 @@ export function createApiClient({ baseUrl, httpAdapter, tokenManager }) {
   async function fetchResponse({ timeoutMs, signal, ...request }) {
     const response = await sendAuthorizedRequest(
       (init) =>
-        http.request({
+        axios.request({
+          ...requestDefaults,
           ...request,
           signal: init.signal,
           headers: { ...request.headers, ...init.headers },

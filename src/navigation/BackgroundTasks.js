@@ -7,9 +7,9 @@ import { BackgroundTasks as ReadinessTasks } from '../features/readiness/Backgro
 import { BackgroundTasks as SubscriptionTasks } from '../features/subscription/BackgroundTasks';
 import { BackgroundTasks as SupplementsTasks } from '../features/supplements/BackgroundTasks';
 import { BackgroundTasks as WorkoutTasks } from '../features/workout/BackgroundTasks';
+import { useHasLaunchSettled } from './useHasLaunchSettled';
 
-/** Work that runs while the user is signed in, whichever screen is open. */
-export function BackgroundTasks() {
+function DeferredTasks() {
   return (
     <>
       <AuthTasks />
@@ -20,7 +20,17 @@ export function BackgroundTasks() {
       <ReadinessTasks />
       <SubscriptionTasks />
       <SupplementsTasks />
+    </>
+  );
+}
+
+/** Work that runs whichever screen is open. Only the workout's, which restores it, delays launch. */
+export function BackgroundTasks() {
+  const hasLaunchSettled = useHasLaunchSettled();
+  return (
+    <>
       <WorkoutTasks />
+      {hasLaunchSettled && <DeferredTasks />}
     </>
   );
 }

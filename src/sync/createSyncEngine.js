@@ -4,6 +4,8 @@ import { createSerialQueue } from '../shared/utils/createSerialQueue';
 import { createOutboxUploader } from './createOutboxUploader';
 import { downloadChanges } from './downloadChanges';
 
+// The first screen renders from stored records, and syncing would compete with it.
+const LAUNCH_DELAY_MS = 1000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 60_000;
 
@@ -77,7 +79,7 @@ export function createSyncEngine({ recordStore, apiClient, reportError }) {
   function startSyncing() {
     isStarted = true;
     const removeListener = recordStore.addListener(handleStoreWrite);
-    syncNow();
+    timer = setTimeout(syncNow, recordStore.hasDownloadedHistory() ? LAUNCH_DELAY_MS : 0);
     return () => {
       isStarted = false;
       removeListener();
