@@ -4,6 +4,7 @@ import { BackgroundTasks as ExercisesTasks } from '../features/exercises/Backgro
 import { BackgroundTasks as NutritionTasks } from '../features/nutrition/BackgroundTasks';
 import { BackgroundTasks as ProfileTasks } from '../features/profile/BackgroundTasks';
 import { BackgroundTasks as ReadinessTasks } from '../features/readiness/BackgroundTasks';
+import { BackgroundTasks as SessionsTasks } from '../features/sessions/BackgroundTasks';
 import { BackgroundTasks as SubscriptionTasks } from '../features/subscription/BackgroundTasks';
 import { BackgroundTasks as SupplementsTasks } from '../features/supplements/BackgroundTasks';
 import { BackgroundTasks as WorkoutTasks } from '../features/workout/BackgroundTasks';
@@ -18,6 +19,7 @@ function DeferredTasks() {
       <NutritionTasks />
       <ProfileTasks />
       <ReadinessTasks />
+      <SessionsTasks />
       <SubscriptionTasks />
       <SupplementsTasks />
     </>

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { ResumeWorkoutBar } from '../features/workout';
 import { Text, Touchable } from '../shared/components';
 import { colors, sizes, spacing } from '../shared/theme';
+import { useTabPreloading } from './useTabPreloading';
 
 export function TabBar({ state, descriptors, navigation, insets }) {
+  useTabPreloading(navigation);
+
   function renderTab(route, index) {
     const isSelected = index === state.index;
     const color = isSelected ? colors.textPrimary : colors.textTertiary;

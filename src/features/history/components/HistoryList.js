@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SectionHeader, Skeleton } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { formatDay } from '../../../shared/utils/days';
@@ -13,8 +12,8 @@ import { buildHistoryRows } from '../utils/historyRows';
 import { NoSessionsState } from './NoSessionsState';
 import { SessionCard } from './SessionCard';
 
-// A new session appears at the top, and must not be inserted above the visible rows.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
+// FlatList paints its first rows in one pass, where FlashList measures them first.
+const INITIAL_ROW_COUNT = 6;
 
 /** Past sessions by month. It fills a non-scrolling Screen, and `header` scrolls with it. */
 export function HistoryList({ header }) {
@@ -48,15 +47,14 @@ export function HistoryList({ header }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       onEndReached={sessions && loadMore}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      initialNumToRender={INITIAL_ROW_COUNT}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.list}
     />

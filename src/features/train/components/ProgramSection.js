@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Layers from 'lucide-react-native/icons/layers';
-import { useDeferredValue } from 'react';
+
 import { Card, ListCard, ListRow, Skeleton } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { NoProgramState, ProgramWeeks, useActiveProgramProgress } from '../../programs';
@@ -10,9 +10,8 @@ import { StartWorkoutButton } from '../../workout';
 export function ProgramSection() {
   const navigation = useNavigation();
   const { data: progress, isPending } = useActiveProgramProgress();
-  // The tab paints its header first, and the day cards follow in a later render.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isPending || isFirstRender) return <Skeleton heights={[95, 95, 95, 95]} />;
+
+  if (isPending) return <Skeleton heights={[95, 95, 95, 95]} />;
 
   return (
     <>
