@@ -1,1 +1,2 @@
-export const AssessmentsLink = () => null;
+export { AssessmentsLink } from './components/AssessmentsLink';
+export { IntakeClearanceNotice } from './components/IntakeClearanceNotice';
