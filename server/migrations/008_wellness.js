@@ -19,6 +19,9 @@ export async function up(knex) {
       dose float8 not null,
       unit text not null,
       times text[] not null,
+      is_stopped boolean not null,
+      start_date date not null,
+      past_schedules jsonb not null,
       updated_at timestamptz not null,
       primary key (user_id, id)
     );

@@ -53,7 +53,23 @@ paths:
 schemas:
   TimeOfDay: { type: string, enum: [morning, midday, evening, bedtime] }
 
+  TimesOfDay: { type: array, maxItems: 4, items: { $ref: '#/schemas/TimeOfDay' } }
+  Dose: { type: number, minimum: 0, maximum: 1000000 }
+  DoseUnit: { type: string, maxLength: 20, minLength: 1 }
+
+  AssessmentValue:
+    anyOf:
+      - { type: string, maxLength: 200 }
+      - { type: number, minimum: -1000, maximum: 1000 }
+      - { type: boolean }
+
+  AssessmentValues:
+    type: object
+    maxProperties: 100
+    additionalProperties: { $ref: '#/schemas/AssessmentValue' }
+
   AssessmentResult:
+    description: The app defines the keys of answers and result for each type and version.
     type: object
     additionalProperties: false
     required: [type, answers, result, takenAt, updatedAt]
@@ -61,21 +77,50 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       type: { type: string, enum: [intake, hlc, metabolic, dosha, tcm] }
       version: { type: integer, minimum: 1, maximum: 1000, default: 1 }
-      answers: { type: object, maxProperties: 100 }
-      result: { type: object, maxProperties: 20 }
+      answers: { $ref: '#/schemas/AssessmentValues' }
+      result:
+        type: object
+        maxProperties: 20
+        additionalProperties:
+          anyOf:
+            - { $ref: '#/schemas/AssessmentValue' }
+            - { $ref: '#/schemas/AssessmentValues' }
+            - { type: array, maxItems: 20, items: { $ref: '#/schemas/AssessmentValue' } }
       takenAt: { $ref: './common.yaml#/schemas/Instant' }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }
 
+  SupplementSchedule:
+    description: Applies from startDate until the startDate of the next schedule.
+    type: object
+    additionalProperties: false
+    required: [dose, unit, times, isStopped, startDate]
+    properties:
+      dose: { $ref: '#/schemas/Dose' }
+      unit: { $ref: '#/schemas/DoseUnit' }
+      times: { $ref: '#/schemas/TimesOfDay' }
+      isStopped: { type: boolean }
+      startDate: { $ref: './common.yaml#/schemas/Day' }
+
   SupplementItem:
+    description: Its own fields are the current schedule. startDate defaults to the day of updatedAt.
     type: object
     additionalProperties: false
     required: [name, dose, unit, times, updatedAt]
     properties:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       name: { type: string, maxLength: 120, minLength: 1 }
-      dose: { type: number, minimum: 0, maximum: 1000000 }
-      unit: { type: string, maxLength: 20, minLength: 1 }
-      times: { type: array, maxItems: 4, items: { $ref: '#/schemas/TimeOfDay' } }
+      dose: { $ref: '#/schemas/Dose' }
+      unit: { $ref: '#/schemas/DoseUnit' }
+      times: { $ref: '#/schemas/TimesOfDay' }
+      isStopped: { type: boolean, default: false }
+      startDate: { $ref: './common.yaml#/schemas/Day' }
+      pastSchedules:
+        {
+          type: array,
+          maxItems: 1000,
+          items: { $ref: '#/schemas/SupplementSchedule' },
+          default: [],
+        }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }
 
   SupplementLog:

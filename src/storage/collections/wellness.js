@@ -9,7 +9,7 @@ export const assessmentResults = {
 export const supplementItems = {
   getPath: ({ id }) => `/supplement-items/${id}`,
   getPartitionKey: getSinglePartitionKey,
-  defaults: {},
+  defaults: { isStopped: false, pastSchedules: [] },
 };
 
 /** A log's id is `itemId_date_time`. */

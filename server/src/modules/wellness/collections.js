@@ -3,7 +3,14 @@ import { findOwnerId } from '../records/repository.js';
 
 export const assessmentResults = { name: 'assessmentResults', path: '/assessment-results' };
 
-export const supplementItems = { name: 'supplementItems', path: '/supplement-items' };
+export const supplementItems = {
+  name: 'supplementItems',
+  path: '/supplement-items',
+  prepareRecord: (_transaction, _userId, item) => ({
+    startDate: item.updatedAt.slice(0, 'YYYY-MM-DD'.length),
+    ...item,
+  }),
+};
 
 export const supplementLogs = {
   name: 'supplementLogs',
