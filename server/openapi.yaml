@@ -49,3 +49,22 @@ paths:
   /ai/meal: { $ref: './openapi/meal-estimates.yaml#/paths/mealEstimate' }
   /ai/chat: { $ref: './openapi/ai-coach.yaml#/paths/chat' }
   /ai/chat/{id}: { $ref: './openapi/ai-coach.yaml#/paths/chatTurn' }
+  /invites/{inviteCode}: { $ref: './openapi/coaching-links.yaml#/paths/invitePage' }
+  /coach-links: { $ref: './openapi/coaching-links.yaml#/paths/links' }
+  /coach-links/preview: { $ref: './openapi/coaching-links.yaml#/paths/preview' }
+  /coach-links/accept: { $ref: './openapi/coaching-links.yaml#/paths/accept' }
+  /coach-links/coaches: { $ref: './openapi/coaching-links.yaml#/paths/coaches' }
+  /coach-links/{id}: { $ref: './openapi/coaching-links.yaml#/paths/link' }
+  /coach-links/{id}/resend: { $ref: './openapi/coaching-links.yaml#/paths/resend' }
+  /coach-links/{id}/messages: { $ref: './openapi/coaching-inbox.yaml#/paths/messages' }
+  /coach-links/{id}/messages/{messageId}: { $ref: './openapi/coaching-inbox.yaml#/paths/message' }
+  /coach-links/{id}/check-ins: { $ref: './openapi/coaching-inbox.yaml#/paths/checkIns' }
+  /coach-links/{id}/check-ins/{checkInId}: { $ref: './openapi/coaching-inbox.yaml#/paths/checkIn' }
+  /coach-links/{id}/photos/{photoKey}: { $ref: './openapi/coaching-inbox.yaml#/paths/photo' }
+  /coach-links/{id}/read-receipts: { $ref: './openapi/coaching-inbox.yaml#/paths/readReceipts' }
+  /coach-links/{id}/sessions: { $ref: './openapi/coaching-clients.yaml#/paths/sessions' }
+  /coach-links/{id}/sessions/{sessionId}: { $ref: './openapi/coaching-clients.yaml#/paths/session' }
+  /coach-links/{id}/readiness: { $ref: './openapi/coaching-clients.yaml#/paths/readiness' }
+  /coach-links/{id}/active-program: { $ref: './openapi/coaching-clients.yaml#/paths/activeProgram' }
+  /coach-links/{id}/programs: { $ref: './openapi/coaching-clients.yaml#/paths/programs' }
+  /coach-links/{id}/programs/{programId}: { $ref: './openapi/coaching-clients.yaml#/paths/program' }

@@ -1,5 +1,5 @@
 /** Every table with an indexed `photo_key` column. A photo that none refers to is purged. */
-const REFERENCING_TABLES = ['meals'];
+const REFERENCING_TABLES = ['meals', 'coachCheckIns'];
 
 // A photo is uploaded before its record is saved, and can wait that long for a review.
 const RETENTION_DAY_COUNT = 7;

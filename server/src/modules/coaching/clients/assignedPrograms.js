@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { max } from 'lodash-es';
+import { createNotFoundError } from '../../../http/HttpError.js';
+import { programs } from '../../programs/collections.js';
+import { fillDayDefaults } from '../../programs/fillDayDefaults.js';
+import { getNextTimestamp } from '../../records/getNextTimestamp.js';
+import { findRecord, saveRecords } from '../../records/repository.js';
+import { lockUser } from '../../users/repository.js';
+import { getDisplayName } from '../getDisplayName.js';
+import { copyCustomExercises } from './copyCustomExercises.js';
+import { listProgramSessions } from './repository.js';
+import { restoreCompletedDays } from './restoreCompletedDays.js';
+
+/** Gives the client of `link` an active copy of the coach's program, and returns that copy. */
+export function assignProgram(database, link, coach, programId) {
+  return database.transaction(async (transaction) => {
+    const original = await findRecord(transaction, programs, coach.id, programId);
+    if (!original) throw createNotFoundError('programId', programId);
+    await lockUser(transaction, link.clientId);
+
+    const now = new Date().toISOString();
+    const days = original.days.map((day) => ({ ...day, id: randomUUID() }));
+    const origin = {
+      source: 'coach',
+      assignedById: coach.id,
+      assignedByName: await getDisplayName(transaction, coach),
+    };
+    const copy = {
+      ...original,
+      ...origin,
+      id: randomUUID(),
+      status: 'active',
+      days: await copyCustomExercises(transaction, link, fillDayDefaults(days)),
+      skippedDayIds: [],
+      createdAt: now,
+      updatedAt: now,
+    };
+
+    await transaction('programOrigins').insert({
+      ...origin,
+      userId: link.clientId,
+      programId: copy.id,
+    });
+    const [storedCopy] = await saveRecords(transaction, programs, link.clientId, [copy]);
+    await programs.updateRelatedRecords(transaction, link.clientId, storedCopy);
+    return storedCopy;
+  });
+}
+
+async function listCompletedDays(transaction, clientId, program) {
+  const sessions = await listProgramSessions(transaction, clientId, program);
+  return program.days.filter(({ id }) => sessions.some(({ programDayId }) => programDayId === id));
+}
+
+/** Applies `{ title, days }` to a program that the coach of `link` assigned. Progress stays. */
+export function editAssignedProgram(database, link, programId, edit) {
+  return database.transaction(async (transaction) => {
+    await lockUser(transaction, link.clientId);
+    const program = await findRecord(transaction, programs, link.clientId, programId);
+    if (program?.assignedById !== link.coachId) throw createNotFoundError('programId', programId);
+
+    const days = restoreCompletedDays(
+      fillDayDefaults(edit.days, program.days),
+      await listCompletedDays(transaction, link.clientId, program),
+    );
+    const editedProgram = {
+      ...program,
+      title: edit.title,
+      weeks: max(days.map(({ week }) => week)),
+      daysPerWeek: max(days.map(({ day }) => day)),
+      days: await copyCustomExercises(transaction, link, days),
+      skippedDayIds: program.skippedDayIds.filter((dayId) => days.some(({ id }) => id === dayId)),
+      // The stored version can come from a phone whose clock is ahead.
+      updatedAt: max([new Date().toISOString(), getNextTimestamp(program.updatedAt)]),
+    };
+
+    const [storedProgram] = await saveRecords(transaction, programs, link.clientId, [
+      editedProgram,
+    ]);
+    return storedProgram;
+  });
+}
