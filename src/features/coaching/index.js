@@ -1,1 +1,2 @@
+export { InviteLinkListener } from './components/InviteLinkListener';
 export const CoachBanner = () => null;
