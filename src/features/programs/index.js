@@ -5,7 +5,9 @@ export { ProgramDayOverview } from './components/ProgramDayOverview';
 export { ProgramEditor } from './components/ProgramEditor';
 export { ProgramFallbackScreen } from './components/ProgramFallbackScreen';
 export { ProgramWeeks } from './components/ProgramWeeks';
+export { WeekCountField } from './components/WeekCountField';
 export { WeekPager } from './components/WeekPager';
+export { useExercisesById } from './hooks/useExercisesById';
 export { useProgramActions } from './hooks/useProgramActions';
 export {
   useActiveProgram,
@@ -14,5 +16,7 @@ export {
 } from './hooks/usePrograms';
 export { useWeekSessions } from './hooks/useWeekSessions';
 export { estimateDurationMinutes } from './utils/estimateDurationMinutes';
-export { formatWeekLabel } from './utils/formatting';
-export { getTrainingState } from './utils/programProgress';
+export { formatSchedule, formatWeekLabel } from './utils/formatting';
+export { listWeekDays } from './utils/programDays';
+export { calculateProgramProgress, getTrainingState } from './utils/programProgress';
+export { swapDayExercise } from './utils/swapDayExercise';

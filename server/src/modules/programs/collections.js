@@ -1,3 +1,4 @@
+import { enforceLimitOnRestore } from '../program-design/aiProgramLimit.js';
 import { getNextTimestamp } from '../records/getNextTimestamp.js';
 import { findRecord, saveRecords } from '../records/repository.js';
 import { fillDayDefaults } from './fillDayDefaults.js';
@@ -25,6 +26,7 @@ export const programs = {
 
   /** Activating a program archives the owner's others. */
   async updateRelatedRecords(transaction, userId, program) {
+    await enforceLimitOnRestore(transaction, userId, program.id);
     if (program.status !== 'active') return;
     const otherPrograms = await transaction('programs')
       .where({ userId, status: 'active' })

@@ -22,11 +22,13 @@ import { WeekPager } from './WeekPager';
  * @param props.onSave Receives the edited program, in which every remaining day keeps its id. If it
  *   resolves to a truthy value the screen closes; otherwise the draft stays open.
  * @param props.lockedDayIds Completed days, which cannot be changed or removed.
+ * @param props.foreignExercises Another user's custom exercises that the program refers to.
  * @param props.children Further controls, shown above the weeks.
  */
 export function ProgramEditor({
   program,
   lockedDayIds = [],
+  foreignExercises,
   initialWeek = 1,
   saveLabel = 'Save program',
   onSave,
@@ -80,7 +82,13 @@ export function ProgramEditor({
       />
       {children}
       <WeekPager program={draft} week={week} onChange={setSelectedWeek} />
-      <WeekEditor draft={draft} week={week} lockedDayIds={lockedDayIds} onChange={setDays} />
+      <WeekEditor
+        draft={draft}
+        week={week}
+        lockedDayIds={lockedDayIds}
+        foreignExercises={foreignExercises}
+        onChange={setDays}
+      />
       <DiscardGuard hasUnsavedInput={isDirty && !isSaved} />
     </Screen>
   );

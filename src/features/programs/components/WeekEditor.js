@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { Button, Card, EmptyState, ListCard, ListRow, SwitchRow } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { LIMITS } from '../../../shared/utils/limits';
-import { useExercises } from '../../exercises';
+import { useExercisesById } from '../hooks/useExercisesById';
 import {
   addDay,
   copyWeek,
@@ -48,8 +48,14 @@ function LockedDayCard({ day }) {
 }
 
 /** Edits one `week` of `draft`. It calls `onChange(days, { undoMessage })`. */
-export function WeekEditor({ draft: { days, weeks }, week, lockedDayIds, onChange }) {
-  const { exercisesById } = useExercises();
+export function WeekEditor({
+  draft: { days, weeks },
+  week,
+  lockedDayIds,
+  foreignExercises,
+  onChange,
+}) {
+  const exercisesById = useExercisesById(foreignExercises);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const weekDays = listWeekDays(days, week);
   const repeatedWeek = findRepeatedWeek(days, week);

@@ -5,10 +5,10 @@ import { ProgramFallbackScreen } from '../components/ProgramFallbackScreen';
 import { useProgramActions } from '../hooks/useProgramActions';
 import { useActiveProgram, useProgramProgress } from '../hooks/usePrograms';
 
-function NewProgramEditor() {
+function NewProgramEditor({ isForClient }) {
   const { data: activeProgram } = useActiveProgram();
   const { saveProgram } = useProgramActions();
-  const [shouldActivate, setShouldActivate] = useState(true);
+  const [shouldActivate, setShouldActivate] = useState(!isForClient);
   const activationText = activeProgram ? `Archives ${activeProgram.title}` : 'Shows it on Today';
 
   function saveNewProgram(program) {
@@ -47,7 +47,8 @@ function StoredProgramEditor({ programId, week }) {
   );
 }
 
-/** Edits the program `programId`, opening at `week`. Without params it creates a program. */
+/** Edits the program `programId`, opening at `week`. Without that param it creates a program. */
 export function ProgramEditorScreen({ route: { params } }) {
-  return params?.programId ? <StoredProgramEditor {...params} /> : <NewProgramEditor />;
+  if (params?.programId) return <StoredProgramEditor {...params} />;
+  return <NewProgramEditor isForClient={params?.isForClient} />;
 }
