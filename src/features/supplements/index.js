@@ -1,2 +1,2 @@
-export const SupplementChecklist = () => null;
-export const SupplementsLink = () => null;
+export { SupplementChecklist } from './components/SupplementChecklist';
+export { SupplementsLink } from './components/SupplementsLink';

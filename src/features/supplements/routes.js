@@ -1,1 +1,6 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'Supplements',
+    getComponent: () => require('./screens/SupplementsScreen').SupplementsScreen,
+  },
+];
