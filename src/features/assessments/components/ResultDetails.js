@@ -22,6 +22,7 @@ export function ResultDetails({ questionnaire, assessment, assessments, today })
           <Text>{explanation}</Text>
         </Stack>
       </Card>
+      <Notice message={questionnaire.caution} />
       <ScoreCard
         questionnaire={questionnaire}
         assessment={assessment}
@@ -37,7 +38,6 @@ export function ResultDetails({ questionnaire, assessment, assessments, today })
           </Row>
         ))}
       </Card>
-      <Notice message={questionnaire.caution} />
     </>
   );
 }

@@ -37,13 +37,8 @@ export function ScoreCard({ questionnaire, assessment, assessments, today }) {
 
   return (
     <Card>
-      {Chart && <Chart rows={rows} color={questionnaire.color} />}
-      {rows.map((row) => (
-        <ScoreBar key={row.key} row={row} unit={questionnaire.scoreUnit} />
-      ))}
       {comparableAssessments.length > 0 && (
         <>
-          <Divider />
           <Text variant="label">Compare with</Text>
           <Row gap="sm" canWrap role="group" aria-label="Compare with">
             {comparableAssessments.map((other) => (
@@ -55,8 +50,13 @@ export function ScoreCard({ questionnaire, assessment, assessments, today }) {
               />
             ))}
           </Row>
+          <Divider />
         </>
       )}
+      {Chart && <Chart rows={rows} color={questionnaire.color} />}
+      {rows.map((row) => (
+        <ScoreBar key={row.key} row={row} unit={questionnaire.scoreUnit} />
+      ))}
     </Card>
   );
 }

@@ -50,6 +50,7 @@ export function AssessmentResultScreen({ navigation, route }) {
   const footer = (
     <Button
       label={answerCount > 0 ? 'Continue answering' : 'Take again'}
+      variant="outline"
       onPress={() => navigation.navigate('Questionnaire', { type })}
     />
   );
