@@ -45,7 +45,7 @@ export function createSampler(lift) {
       base: joints[lift.base.joint],
       frameHeightM: measureFrameHeightM(joints),
     };
-    const position = lift.isLoadOnShoulders
+    const position = lift.canPlatesHideLegs
       ? estimatePosition(sample, joints.shoulder)
       : Math.max(sample.progress, lift.minPosition);
     return { ...sample, position };

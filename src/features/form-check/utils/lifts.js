@@ -38,7 +38,7 @@ const requireBothSides = (values) => Math.min(mean(values), 2 * Math.max(0, Math
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
  * @property combineSides Reduces the progress of both sides: `max` where one limb makes a rep.
  * @property isSideViewRequired Head-on, `chain` points at the camera and perspective distorts it.
- * @property isLoadOnShoulders Follows the height of the shoulders, since plates can hide the rest.
+ * @property canPlatesHideLegs Follows the shoulders instead while `chain` is poorly visible.
  * @property isLoadOnFloor The lifter can stand up without the load, which looks like a rep.
  */
 const DEFAULTS = { minProgress: 0.3, minPosition: -Infinity, combineSides: mean };
@@ -49,10 +49,10 @@ const DEFINITIONS = {
     range: { chain: THIGH, from: 0.9, to: 0.1 },
     combineSides: requireBothSides,
     isInPosture: isHeadUp,
-    base: { joint: 'ankle', maxDriftM: 0.5 },
+    base: { joint: 'ankle', maxDriftM: 0.4 },
     limb: 'leg',
     isSideViewRequired: true,
-    isLoadOnShoulders: true,
+    canPlatesHideLegs: true,
   },
   deadlift: {
     startPosition: 'bottom',
@@ -61,7 +61,7 @@ const DEFINITIONS = {
     isInPosture: hasHangingArms,
     base: { joint: 'knee', maxDriftM: 0.4 },
     limb: 'leg',
-    isLoadOnFloor: true,
+    canPlatesHideLegs: true, isLoadOnFloor: true,
   },
   'romanian-deadlift': {
     startPosition: 'top',
@@ -91,8 +91,7 @@ const DEFINITIONS = {
   'push-up': {
     startPosition: 'top',
     range: { chain: UPPER_ARM, from: -0.85, to: -0.1 },
-    isInPosture: (joints) => !hasHandsUp(joints) && !isUpright(joints),
-    base: { joint: 'wrist', maxDriftM: 0.2 },
+    isInPosture: (joints) => !hasHandsUp(joints) && !isUpright(joints), base: { joint: 'wrist', maxDriftM: 0.15 },
     limb: 'arm',
     isSideViewRequired: true,
   },

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import mean from 'lodash/mean';
 import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
 import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
-import { getCenteredRegion, isSamePerson, smoothRegion } from './regions';
+import { getCenteredRegion, isSamePerson } from './regions';
 
 const BRIGHTNESS_INPUT = { sizePx: 16, normalizationMin: 0 };
 const CONFIDENT_PRESENCE = 0.95;
@@ -45,36 +45,38 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     return region.size * centrality * (target.isInPosture(pose) ? 1 : OUT_OF_POSTURE_WEIGHT);
   }
 
-  /** Returns the estimate that should replace `estimate`, or null to keep it. */
-  async function findReplacement(estimate, timestampMs) {
-    if (!estimate) {
-      const canChangePerson = !trackedRegion || !target.isLocked();
-      return detectPose((region) => canChangePerson || isSamePerson(region, trackedRegion));
-    }
-    if (target.isLocked() || timestampMs - searchMs < SEARCH_INTERVAL_MS) return null;
-
-    searchMs = timestampMs;
+  async function selectBestPerson(estimate) {
     const other = await detectPose((region) => !isSamePerson(region, estimate.region));
-    const isBetter =
+    const isOtherBetter =
       other?.presence >= CONFIDENT_PRESENCE &&
       scoreEstimate(other) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
-    return isBetter ? other : null;
+    return isOtherBetter ? other : estimate;
+  }
+
+  async function findPerson(timestampMs) {
+    if (!trackedRegion) return detectPose(() => true);
+
+    const estimate = await estimatePose(trackedRegion);
+    if (!estimate)
+      return detectPose((region) => !target.isLocked() || isSamePerson(region, trackedRegion));
+    if (target.isLocked() || timestampMs - searchMs < SEARCH_INTERVAL_MS) return estimate;
+
+    searchMs = timestampMs;
+    return selectBestPerson(estimate);
   }
 
   /** Returns `{ timestampMs, aspectRatio, brightness, pose }`. `pose` is null without a person. */
   async function trackFrame(timestampMs) {
     const brightness = mean(readInput(innerRegion, BRIGHTNESS_INPUT));
-    const elapsedMs = timestampMs - trackedMs;
-    const estimate = trackedRegion && (await estimatePose(trackedRegion));
-    const replacement = await findReplacement(estimate, timestampMs);
-
-    if (replacement) trackedRegion = replacement.region;
-    else if (estimate) trackedRegion = smoothRegion(trackedRegion, estimate.region, elapsedMs);
-    else if (elapsedMs > REGION_TIMEOUT_MS) trackedRegion = null;
-
-    const pose = (replacement ?? estimate)?.pose ?? null;
-    if (pose) trackedMs = timestampMs;
-    return { timestampMs, aspectRatio, brightness, pose };
+    const estimate = await findPerson(timestampMs);
+    if (estimate) {
+      // The region is not smoothed: the model leans towards its crop, so any lag compounds.
+      trackedRegion = estimate.region;
+      trackedMs = timestampMs;
+    } else if (timestampMs - trackedMs > REGION_TIMEOUT_MS) {
+      trackedRegion = null;
+    }
+    return { timestampMs, aspectRatio, brightness, pose: estimate?.pose ?? null };
   }
 
   return { trackFrame };

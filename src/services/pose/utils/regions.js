@@ -1,11 +1,10 @@
 // Frame coordinates are in frame heights: y runs from 0 (top) to 1, and x from 0 to the aspect
 // ratio. A region is a rotated square, `{ x, y, size, rotation }`, whose centre is (x, y).
 
-import { getSmoothingWeight, interpolate, measureDistance } from '../../../shared/utils/signalMath';
+import { measureDistance } from '../../../shared/utils/signalMath';
 
 const BODY_REGION_SCALE = 2.5;
 const MAX_SAME_PERSON_OFFSET = 0.25;
-const TIME_CONSTANTS_MS = { center: 80, rotation: 300, growth: 100, shrinkage: 1000 };
 
 /** Returns the upright region of side `size` at the centre of the frame. */
 export function getCenteredRegion(aspectRatio, size) {
@@ -37,21 +36,4 @@ export function createRegionProjection({ x, y, size, rotation }) {
 export function isSamePerson(firstRegion, secondRegion) {
   const size = Math.max(firstRegion.size, secondRegion.size);
   return measureDistance(firstRegion, secondRegion) < MAX_SAME_PERSON_OFFSET * size;
-}
-
-/**
- * Moves `region` towards `nextRegion`. Each estimate defines the next crop, so without damping one
- * bad estimate shrinks or turns the crop, and the following ones fail too.
- */
-export function smoothRegion(region, nextRegion, elapsedMs) {
-  const getWeight = (name) => getSmoothingWeight(elapsedMs, TIME_CONSTANTS_MS[name]);
-  const sizeWeight = getWeight(nextRegion.size > region.size ? 'growth' : 'shrinkage');
-  const turn = nextRegion.rotation - region.rotation;
-  const shortestTurn = Math.atan2(Math.sin(turn), Math.cos(turn));
-  return {
-    x: interpolate(region.x, nextRegion.x, getWeight('center')),
-    y: interpolate(region.y, nextRegion.y, getWeight('center')),
-    size: interpolate(region.size, nextRegion.size, sizeWeight),
-    rotation: region.rotation + getWeight('rotation') * shortestTurn,
-  };
 }
