@@ -4,12 +4,15 @@ import { SyntheticScene } from './SyntheticScene';
 
 const FRAME_INTERVAL_MS = 50;
 
+const FIVE_REP_RANGES = [1, 0.92, 0.84, 1, 1];
+
 /** `repRanges` holds the fraction of the full movement that each rep covers. */
 const SCENARIOS = {
-  fiveReps: { repRanges: [1, 0.96, 0.84, 1, 1] },
+  fiveReps: { repRanges: FIVE_REP_RANGES },
+  pauseInFifthRep: { repRanges: FIVE_REP_RANGES, pauseAtMs: 9740 },
   halfReps: { repRanges: [0.67, 0.67, 0.67] },
   headOn: { repRanges: [1, 1, 1], yawDeg: 90 },
-  outOfPosition: { liftId: 'push-up' },
+  outOfPosition: { progress: 0.8 },
   emptyRoom: { frameOverrides: { pose: null } },
   poorLight: { repRanges: [1, 1, 1], frameOverrides: { brightness: 0.02 } },
   noFrames: { isCameraFrozen: true },
@@ -31,9 +34,15 @@ export function createSyntheticPoseEstimator(getSettings) {
     const [frame, setFrame] = useState(null);
 
     const emitFrame = useEffectEvent((timestampMs) => {
-      const { repRanges = [], frameOverrides, isCameraFrozen, ...options } = getScenario();
+      const {
+        repRanges = [],
+        pauseAtMs = Infinity,
+        frameOverrides,
+        isCameraFrozen,
+        ...options
+      } = getScenario();
       if (isCameraFrozen) return;
-      const progress = getSetProgress(repRanges, timestampMs);
+      const progress = getSetProgress(repRanges, Math.min(timestampMs, pauseAtMs));
       const nextFrame = {
         ...buildFrame({ liftId, progress, timestampMs, ...options }),
         ...frameOverrides,

@@ -5,7 +5,6 @@ const ASPECT_RATIO = 3 / 4;
 const FRAME_HEIGHT_M = 4.4;
 const FLOOR_Y = 0.73;
 const HALF_BODY_WIDTH_M = 0.16;
-const DEFAULT_YAW_DEG = 8;
 
 const SETUP_MS = 1000;
 const REP_PERIOD_MS = 2000;
@@ -25,7 +24,7 @@ export function getSetProgress(repRanges, timestampMs) {
 }
 
 /** Returns a frame as the tracker would. `yawDeg` is 0 from the side and 90 from the front. */
-export function buildFrame({ liftId, progress, timestampMs, yawDeg = DEFAULT_YAW_DEG }) {
+export function buildFrame({ liftId, progress, timestampMs, yawDeg = 0 }) {
   const figure = buildFigure(liftId, progress);
   const { hip } = figure.left;
   const yaw = (yawDeg * Math.PI) / 180;

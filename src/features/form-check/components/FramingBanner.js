@@ -4,8 +4,8 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Scan from 'lucide-react-native/icons/scan';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { IconTile, Stack, Text } from '../../../shared/components';
-import { applyOpacity, colors, radius, spacing } from '../../../shared/theme';
+import { Card, IconTile, Text } from '../../../shared/components';
+import { colors, spacing } from '../../../shared/theme';
 import { LIFT_GUIDES } from '../utils/liftGuides';
 
 function getBanner(status, guide) {
@@ -30,7 +30,7 @@ export function FramingBanner({ store, liftId }) {
 
   const { icon, color, title, message } = getBanner(status, LIFT_GUIDES[liftId]);
   return (
-    <Stack role="alert" gap="xs" align="center" style={styles.banner}>
+    <Card role="alert" style={styles.banner}>
       <IconTile icon={icon} color={color} />
       <Text variant="heading" align="center">
         {title}
@@ -38,15 +38,14 @@ export function FramingBanner({ store, liftId }) {
       <Text variant="caption" color={colors.textSecondary} align="center">
         {message}.
       </Text>
-    </Stack>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
     alignSelf: 'center',
-    padding: spacing.lg,
-    borderRadius: radius.card,
-    backgroundColor: applyOpacity(colors.background, 0.85),
+    alignItems: 'center',
+    gap: spacing.xs,
   },
 });

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card, Row, Stack, Text } from '../../../shared/components';
-import { colors, radius, spacing } from '../../../shared/theme';
+import { applyOpacity, colors, radius, spacing } from '../../../shared/theme';
 import { formatPercent } from '../utils/formatMeasures';
 import { getRangeColor } from '../utils/getRangeColor';
 import { LIFT_GUIDES } from '../utils/liftGuides';
@@ -57,7 +57,11 @@ export function RepBarsCard({ store, liftId }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    backgroundColor: applyOpacity(colors.card, 0.9),
+  },
   heading: { minHeight: 20 },
   verdict: { flexShrink: 1 },
   bars: { height: 68, overflow: 'hidden' },

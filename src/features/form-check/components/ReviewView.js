@@ -51,7 +51,7 @@ export function ReviewView({ exercise, reps, onClose }) {
             <Text variant="headline" role="heading">
               {formatCount(summary.repCount, 'rep')}
             </Text>
-            <Text variant="caption">Added to your set. You can still change the number there.</Text>
+            <Text variant="caption">Added to your set, where you can edit it.</Text>
           </Stack>
         </Row>
       </Card>

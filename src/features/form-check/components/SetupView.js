@@ -56,7 +56,7 @@ export function SetupView({ exercise, onStart, onClose }) {
           subtitle={`100% is ${guide.standard}.`}
         />
       </ListCard>
-      <Notice icon={ShieldCheck} message="Analysed on this phone. No video is saved or sent." />
+      <Notice icon={ShieldCheck} message="No video is saved or leaves this phone." />
     </Screen>
   );
 }

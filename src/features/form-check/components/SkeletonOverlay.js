@@ -22,7 +22,7 @@ function TargetLine({ pose, jointName }) {
 
 function Skeleton({ store, liftId, viewSize }) {
   const { pose, aspectRatio, status } = useStore(store);
-  if (!pose) return null;
+  if (!pose || status === 'dark') return null;
 
   const isCounting = status === 'counting';
   const { targetJoint } = LIFT_GUIDES[liftId];

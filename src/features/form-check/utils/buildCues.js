@@ -22,7 +22,8 @@ function buildAngleCue({ unmeasuredRepCount }, guide) {
   return {
     type: 'unmeasured',
     title: `No ${guide.rangeName} reading for ${formatCount(unmeasuredRepCount, 'rep')}`,
-    message: `It can't be measured from this camera angle. Film from the side. ${guide.framing}.`,
+    message:
+      "It can't be measured from this camera angle. Film more from the side, with nothing in the way.",
   };
 }
 

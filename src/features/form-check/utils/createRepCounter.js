@@ -1,18 +1,23 @@
 import isEqual from 'lodash/isEqual';
 import { createSampler } from './createSampler';
 import { createStrokeDetector } from './createStrokeDetector';
+import { findCandidate } from './findCandidate';
 import { findFrameProblem, findStartProblem } from './framing';
 import { LIFTS } from './lifts';
 import { measureRep } from './measureRep';
 import { measurePose, mergeSides } from './poseMeasures';
-import { findCandidate, hasLeftLoad, isRep } from './repRules';
+import { hasLeftLoad, isRep, isRepFinal } from './repRules';
 
-const MAX_GAP_MS = 800;
+const MAX_GAP_MS = 1000;
 const MAX_REP_DURATION_MS = 15_000;
 
 /** A segment is a run of usable frames. No rep spans two segments. */
 function createSegment(lift) {
-  return { createSample: createSampler(lift), detectStrokes: createStrokeDetector(), history: [] };
+  return {
+    createSample: createSampler(lift),
+    detectStrokes: createStrokeDetector(lift.minTravelM),
+    history: [],
+  };
 }
 
 /** Counts the reps of one set from the tracker's frames, without look-ahead. */
@@ -22,19 +27,27 @@ export function createRepCounter(liftId) {
 
   let segment = null;
   let reps = [];
-  let countedTurningPoint = null;
+  let lastCount = null;
 
-  // The figures of the last rep keep changing after it is counted, until its strokes end.
-  function updateReps(candidate, history) {
-    const isCounted = candidate.lifting.from === countedTurningPoint;
-    const previousReps = isCounted ? reps.slice(0, -1) : reps;
+  // A rep is counted before its strokes end, so later frames revise its figures.
+  function reviseLastRep(candidate, history) {
     if (hasLeftLoad(lift, candidate, history)) {
-      reps = previousReps;
+      reps = reps.slice(0, -1);
       segment = null;
-    } else if (isCounted || isRep(lift, candidate, history.at(-1).timestampMs)) {
-      const nextReps = [...previousReps, measureRep(lift, candidate)];
-      if (!isEqual(nextReps, reps)) reps = nextReps;
-      countedTurningPoint = candidate.lifting.from;
+    } else if (!isRepFinal(lift, history.at(-1).timestampMs - lastCount.timestampMs)) {
+      const rep = measureRep(lift, candidate);
+      if (!isEqual(rep, reps.at(-1))) reps = [...reps.slice(0, -1), rep];
+    }
+  }
+
+  function updateReps(candidate, history) {
+    const { timestampMs } = history.at(-1);
+    const turningPoint = candidate.lifting.from;
+    if (turningPoint === lastCount?.turningPoint) {
+      reviseLastRep(candidate, history);
+    } else if (isRep(lift, candidate, timestampMs)) {
+      reps = [...reps, measureRep(lift, candidate)];
+      lastCount = { turningPoint, timestampMs };
     }
   }
 
@@ -55,12 +68,11 @@ export function createRepCounter(liftId) {
       segment = null;
 
     const measurement = frame.pose && measurePose(lift, frame.pose);
-    const problem =
-      findFrameProblem(lift, frame, measurement) ??
-      (segment ? null : findStartProblem(lift, measurement));
+    const findProblem = segment ? findFrameProblem : findStartProblem;
+    const problem = findProblem(lift, frame, measurement);
     if (!problem) addMeasurement(measurement, frame.timestampMs);
     return {
-      status: segment ? 'counting' : problem,
+      status: segment ? 'counting' : (problem ?? 'outOfPosition'),
       progress: segment?.history.at(-1).progress ?? 0,
       reps,
     };

@@ -1,13 +1,11 @@
 import { createMedianFilter, createSignalFilter } from './filters';
-import { measureFrameHeightM } from './poseMeasures';
 
-const CONTEXT_WINDOW_MS = 2000;
-const MIN_UNOCCLUDED_VISIBILITY = 0.93;
-const FULL_SHOULDER_TRAVEL_M = 0.5;
+const CONTEXT_WINDOW_MS = 1500;
+const MIN_UNOCCLUDED_VISIBILITY = 0.95;
 
 /**
- * When a plate hides the head, the model misplaces the legs, but its shoulders still follow the
- * plate. Their movement in the picture then continues the position, which needs a still camera.
+ * Behind a plate the model misplaces the legs, but its shoulders still follow the bar. Their
+ * movement in the picture then continues the signal, which is only valid for a still camera.
  */
 function createOcclusionFallback() {
   const filterShoulderY = createSignalFilter();
@@ -15,39 +13,32 @@ function createOcclusionFallback() {
   const filterFrameHeightM = createMedianFilter(CONTEXT_WINDOW_MS);
   let previous = null;
 
-  return function estimatePosition({ timestampMs, progress, visibility, frameHeightM }, shoulder) {
-    const shoulderY = filterShoulderY(shoulder.y, timestampMs);
+  return function correctHeight({ timestampMs, heightM, visibility, frameHeightM, joints }) {
+    const shoulderY = filterShoulderY(joints.shoulder.y, timestampMs);
+    const steadyFrameHeightM = filterFrameHeightM(frameHeightM, timestampMs);
     const isOccluded = filterVisibility(visibility, timestampMs) < MIN_UNOCCLUDED_VISIBILITY;
-    const scale = filterFrameHeightM(frameHeightM, timestampMs) / FULL_SHOULDER_TRAVEL_M;
-    previous ??= { progress, shoulderY, position: progress };
-    const step = isOccluded
-      ? (shoulderY - previous.shoulderY) * scale
-      : progress - previous.progress;
-    previous = { progress, shoulderY, position: previous.position + step };
-    return previous.position;
+    previous ??= { heightM, shoulderY, correctedHeightM: heightM };
+    const riseM = isOccluded
+      ? (previous.shoulderY - shoulderY) * steadyFrameHeightM
+      : heightM - previous.heightM;
+    previous = { heightM, shoulderY, correctedHeightM: previous.correctedHeightM + riseM };
+    return previous.correctedHeightM;
   };
 }
 
-/**
- * Returns a function that turns consecutive results of `measurePose` into samples. A sample's
- * `progress` gives the range of motion. Its `position`, in the same unit, gives the strokes.
- */
+/** Returns a function that turns consecutive results of `measurePose` into filtered samples. */
 export function createSampler(lift) {
+  const filterHeight = createSignalFilter();
   const filterProgress = createSignalFilter();
-  const estimatePosition = createOcclusionFallback();
+  const correctHeight = createOcclusionFallback();
 
-  return function createSample({ joints, progress, visibility, viewAngleDeg }, timestampMs) {
+  return function createSample(measurement, timestampMs) {
     const sample = {
+      ...measurement,
       timestampMs,
-      progress: filterProgress(progress, timestampMs),
-      visibility,
-      viewAngleDeg,
-      base: joints[lift.base.joint],
-      frameHeightM: measureFrameHeightM(joints),
+      heightM: filterHeight(measurement.heightM, timestampMs),
+      progress: filterProgress(measurement.progress, timestampMs),
     };
-    const position = lift.canPlatesHideLegs
-      ? estimatePosition(sample, joints.shoulder)
-      : Math.max(sample.progress, lift.minPosition);
-    return { ...sample, position };
+    return lift.canPlatesHideLegs ? { ...sample, heightM: correctHeight(sample) } : sample;
   };
 }

@@ -1,40 +1,37 @@
-const MIN_TRAVEL = 0.3;
-const MIN_REVERSAL_FRACTION = 0.35;
+const MIN_REVERSAL_FRACTION = 0.3;
 const RETAINED_STROKE_COUNT = 3;
 
-export function measureTravel({ from, to }) {
-  return Math.abs(to.position - from.position);
+export function measureTravelM({ from, to }) {
+  return Math.abs(to.heightM - from.heightM);
 }
 
 /**
  * Returns a function that takes consecutive samples and returns the latest strokes, oldest first.
- * A stroke runs `from` one turning point `to` the next, and its `direction` is 1 away from the
- * start position and -1 back to it. The last stroke is extended in place until the motion reverses.
+ * A stroke is `{ from, to, isRising }` between two turning points of the load's height. The last
+ * stroke is extended in place until the movement reverses by at least `minTravelM`.
  */
-export function createStrokeDetector() {
+export function createStrokeDetector(minTravelM) {
   let strokes = [];
-  let minSample = null;
-  let maxSample = null;
+  let lowestSample = null;
+  let highestSample = null;
 
-  function startStroke(stroke, minTravel) {
-    if (measureTravel(stroke) < minTravel) return;
-    const direction = Math.sign(stroke.to.position - stroke.from.position);
-    strokes = [...strokes, { ...stroke, direction }].slice(-RETAINED_STROKE_COUNT);
+  function startStroke(from, to, requiredTravelM) {
+    const stroke = { from, to, isRising: to.heightM > from.heightM };
+    if (measureTravelM(stroke) >= requiredTravelM)
+      strokes = [...strokes, stroke].slice(-RETAINED_STROKE_COUNT);
   }
 
   function detectFirstStroke(sample) {
-    if (!minSample || sample.position <= minSample.position) minSample = sample;
-    if (!maxSample || sample.position >= maxSample.position) maxSample = sample;
-    startStroke({ from: sample === maxSample ? minSample : maxSample, to: sample }, MIN_TRAVEL);
+    if (!lowestSample || sample.heightM <= lowestSample.heightM) lowestSample = sample;
+    if (!highestSample || sample.heightM >= highestSample.heightM) highestSample = sample;
+    startStroke(sample === highestSample ? lowestSample : highestSample, sample, minTravelM);
   }
 
   function continueStroke(stroke, sample) {
-    if (stroke.direction * (sample.position - stroke.to.position) > 0) {
-      stroke.to = sample;
-      return;
-    }
-    const minTravel = Math.max(MIN_TRAVEL, MIN_REVERSAL_FRACTION * measureTravel(stroke));
-    startStroke({ from: stroke.to, to: sample }, minTravel);
+    const riseM = sample.heightM - stroke.to.heightM;
+    const reversalM = Math.max(minTravelM, MIN_REVERSAL_FRACTION * measureTravelM(stroke));
+    if (stroke.isRising ? riseM > 0 : riseM < 0) stroke.to = sample;
+    else startStroke(stroke.to, sample, reversalM);
   }
 
   return function detectStrokes(sample) {

@@ -1,27 +1,32 @@
 // The model still tracks a nearly black frame, so light has its own check.
 const MIN_BRIGHTNESS = 0.05;
-const FRAME_MARGIN = 0.05;
 const REQUIRED_JOINTS = { leg: ['hip', 'knee'], arm: ['shoulder', 'elbow'] };
-const MIN_START_VISIBILITY = 0.6;
-const MAX_TOP_START_PROGRESS = 0.4;
+const MIN_EDGE_DISTANCE = -0.05;
+const ENTRY_EDGE_DISTANCE = 0.18;
+const ENTRY_VISIBILITY = 0.6;
+const MAX_TOP_START_PROGRESS = 0.55;
 
-function hasLimbInFrame(limb, joints, aspectRatio) {
-  return REQUIRED_JOINTS[limb].every((name) => {
-    const { x, y } = joints[name];
-    return Math.min(x, y, aspectRatio - x, 1 - y) > -FRAME_MARGIN;
-  });
+/** Returns the frame heights from the limb to the nearest edge, which are negative outside it. */
+function measureEdgeDistance({ limb }, { aspectRatio }, { joints }) {
+  const points = REQUIRED_JOINTS[limb].map((name) => joints[name]);
+  return Math.min(...points.flatMap(({ x, y }) => [x, y, aspectRatio - x, 1 - y]));
 }
 
 /** Returns why `frame` cannot be counted ('dark', 'outOfFrame' or 'outOfPosition'), or null. */
-export function findFrameProblem(lift, { brightness, aspectRatio }, measurement) {
-  if (brightness < MIN_BRIGHTNESS) return 'dark';
-  if (!measurement || !hasLimbInFrame(lift.limb, measurement.joints, aspectRatio))
+export function findFrameProblem(lift, frame, measurement) {
+  if (frame.brightness < MIN_BRIGHTNESS) return 'dark';
+  if (!measurement || measureEdgeDistance(lift, frame, measurement) < MIN_EDGE_DISTANCE)
     return 'outOfFrame';
   return lift.isInPosture(measurement.joints) ? null : 'outOfPosition';
 }
 
-/** Starting to count is stricter than continuing: a person who enters the frame tracks badly. */
-export function findStartProblem(lift, { visibility, progress }) {
-  if (visibility < MIN_START_VISIBILITY) return 'outOfFrame';
+/** Starting is stricter, because the model folds a person who is half in the frame into it. */
+export function findStartProblem(lift, frame, measurement) {
+  const frameProblem = findFrameProblem(lift, frame, measurement);
+  if (frameProblem) return frameProblem;
+
+  const { visibility, progress } = measurement;
+  const isNearEdge = measureEdgeDistance(lift, frame, measurement) < ENTRY_EDGE_DISTANCE;
+  if (isNearEdge && visibility < ENTRY_VISIBILITY) return 'outOfFrame';
   return lift.startPosition === 'top' && progress > MAX_TOP_START_PROGRESS ? 'outOfPosition' : null;
 }

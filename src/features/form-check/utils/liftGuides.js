@@ -13,6 +13,8 @@ export const LIFT_GUIDES = {
   squat: {
     ...STANDING_GUIDE,
     rangeName: 'depth',
+    placement: 'At hip height, between front and side',
+    framing: 'Keep your face and feet in the picture',
     standard: 'thighs parallel to the floor',
     startHint: 'Stand tall',
     targetJoint: 'knee',

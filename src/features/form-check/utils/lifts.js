@@ -1,7 +1,4 @@
-import mapValues from 'lodash/mapValues';
-import max from 'lodash/max';
-import mean from 'lodash/mean';
-import { measureElevation } from './poseMeasures';
+import { measureElevation, measureHeight } from './poseMeasures';
 
 // An elevation is 1 when a chain of joints points straight up, 0 when level and -1 when down.
 const THIGH = ['knee', 'hip'];
@@ -11,126 +8,145 @@ const UPPER_ARM = ['shoulder', 'elbow'];
 const FOREARM = ['elbow', 'wrist'];
 const ARM = ['shoulder', 'elbow', 'wrist'];
 
-const MIN_VERTICAL_ELEVATION = 0.93;
-const MIN_STEEP_ELEVATION = 0.7;
-const MIN_STANDING_KNEE_VISIBILITY = 0.8;
+const VERTICAL_ELEVATION = 0.93;
+const STEEP_ELEVATION = 0.7;
 
 const isHeadUp = (joints) => measureElevation(joints, TORSO) > 0;
-const isUpright = (joints) => measureElevation(joints, TORSO) > MIN_STEEP_ELEVATION;
-const isLeaning = (joints) => measureElevation(joints, TORSO) < MIN_VERTICAL_ELEVATION;
+const isUpright = (joints) => measureElevation(joints, TORSO) > STEEP_ELEVATION;
+const isLeaning = (joints) => measureElevation(joints, TORSO) < VERTICAL_ELEVATION;
 const hasHandsUp = (joints) => measureElevation(joints, FOREARM) > 0;
-const hasHangingArms = (joints) => measureElevation(joints, ARM) < -MIN_STEEP_ELEVATION;
-const isStanding = (joints) =>
-  joints.knee.visibility > MIN_STANDING_KNEE_VISIBILITY &&
-  measureElevation(joints, THIGH_AND_TORSO) > MIN_VERTICAL_ELEVATION;
+const hasHangingArms = (joints) => measureElevation(joints, ARM) < -STEEP_ELEVATION;
 
-/** The mean, limited so that one raised knee is not half a squat. */
-const requireBothSides = (values) => Math.min(mean(values), 2 * Math.max(0, Math.min(...values)));
+/** The middle of the forearm still moves when a plate or the frame's edge hides the hand. */
+const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
+  (measureHeight(wrist, shoulder) + measureHeight(elbow, shoulder)) / 2;
 
 /**
- * @typedef Lift
+ * The definition of each `formCheckLift`.
+ *
  * @property startPosition 'top' when a rep is lowered first, 'bottom' when it is lifted first.
+ * @property measureLoadHeight The signal that is counted, in metres above any fixed joint.
+ * @property minTravelM The smallest movement of the load that is a rep.
  * @property range The standard: progress is 0 at elevation `from` of `chain`, and 1 at `to`.
- * @property minProgress The progress below which a movement is not even a short rep.
- * @property minPosition Movement below this progress, such as a step into the stance, is not timed.
+ * @property [minProgress] The progress that a rep must reach.
  * @property isInPosture Holds throughout a rep. Other frames are not counted.
- * @property base The `joint` that stays within `maxDriftM` while the load moves.
+ * @property base The `joint` that stays within `maxDriftM` of its place while the load rises.
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
- * @property combineSides Reduces the progress of both sides: `max` where one limb makes a rep.
- * @property isSideViewRequired Head-on, `chain` points at the camera and perspective distorts it.
- * @property canPlatesHideLegs Follows the shoulders instead while `chain` is poorly visible.
- * @property isLoadOnFloor The lifter can stand up without the load, which looks like a rep.
+ * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
+ * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
+ * @property [canPlatesHideLegs] The shoulders' movement in the picture can replace the signal.
+ * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
  */
-const DEFAULTS = { minProgress: 0.3, minPosition: -Infinity, combineSides: mean };
-
-const DEFINITIONS = {
+export const LIFTS = {
   squat: {
     startPosition: 'top',
+    measureLoadHeight: ({ shoulder, ankle }) => measureHeight(shoulder, ankle),
+    minTravelM: 0.19,
     range: { chain: THIGH, from: 0.9, to: 0.1 },
-    combineSides: requireBothSides,
+    minProgress: 0.25,
     isInPosture: isHeadUp,
-    base: { joint: 'ankle', maxDriftM: 0.4 },
+    // Ankles that the model has lost rise with the plate.
+    base: { joint: 'ankle', maxDriftM: { x: 0.4, y: 0.8 } },
     limb: 'leg',
     isSideViewRequired: true,
     canPlatesHideLegs: true,
   },
   deadlift: {
     startPosition: 'bottom',
+    measureLoadHeight: ({ shoulder, knee }) => measureHeight(shoulder, knee),
+    minTravelM: 0.24,
     range: { chain: THIGH_AND_TORSO, from: 0.55, to: 0.93 },
     minProgress: 0.7,
     isInPosture: hasHangingArms,
-    base: { joint: 'knee', maxDriftM: 0.4 },
+    base: { joint: 'knee', maxDriftM: { x: 0.35, y: 0.35 } },
     limb: 'leg',
-    canPlatesHideLegs: true, isLoadOnFloor: true,
+    canPlatesHideLegs: true,
+    isLoadOnFloor: true,
   },
   'romanian-deadlift': {
     startPosition: 'top',
+    measureLoadHeight: ({ shoulder, knee }) => measureHeight(shoulder, knee),
+    minTravelM: 0.15,
     range: { chain: THIGH_AND_TORSO, from: 0.93, to: 0.6 },
+    minProgress: 0.25,
     isInPosture: hasHangingArms,
-    base: { joint: 'knee', maxDriftM: 0.4 },
+    base: { joint: 'knee', maxDriftM: { x: 0.35, y: 0.35 } },
     limb: 'leg',
     isSideViewRequired: true,
+    canPlatesHideLegs: true,
   },
   'bench-press': {
     startPosition: 'top',
-    range: { chain: UPPER_ARM, from: 0.7, to: 0 },
-    // From the head end, the model takes a lying torso for a seated one.
-    isInPosture: (joints) => hasHandsUp(joints) && !isStanding(joints),
-    base: { joint: 'shoulder', maxDriftM: 0.25 },
+    measureLoadHeight: measureForearmHeight,
+    minTravelM: 0.08,
+    range: { chain: UPPER_ARM, from: 0.75, to: 0 },
+    minProgress: 0.15,
+    isInPosture: (joints) => isLeaning(joints) && !hasHangingArms(joints),
+    base: { joint: 'shoulder', maxDriftM: { x: 0.25, y: 0.25 } },
     limb: 'arm',
     isSideViewRequired: true,
   },
   'overhead-press': {
     startPosition: 'bottom',
+    measureLoadHeight: measureForearmHeight,
+    minTravelM: 0.15,
     range: { chain: UPPER_ARM, from: -0.4, to: 0.85 },
     minProgress: 0.5,
-    isInPosture: (joints) => hasHandsUp(joints) && isUpright(joints),
-    base: { joint: 'hip', maxDriftM: 0.4 },
+    isInPosture: (joints) => isUpright(joints) && hasHandsUp(joints),
+    base: { joint: 'hip', maxDriftM: { x: 0.3, y: 0.4 } },
     limb: 'arm',
   },
   'push-up': {
     startPosition: 'top',
+    measureLoadHeight: (joints) => -measureForearmHeight(joints),
+    minTravelM: 0.1,
     range: { chain: UPPER_ARM, from: -0.85, to: -0.1 },
-    isInPosture: (joints) => !hasHandsUp(joints) && !isUpright(joints), base: { joint: 'wrist', maxDriftM: 0.15 },
+    minProgress: 0.25,
+    isInPosture: (joints) => !isUpright(joints),
+    base: { joint: 'wrist', maxDriftM: { x: 0.25, y: 0.15 } },
     limb: 'arm',
     isSideViewRequired: true,
   },
   lunge: {
     startPosition: 'top',
+    measureLoadHeight: ({ hip, ankle }) => measureHeight(hip, ankle),
+    minTravelM: 0.14,
     range: { chain: THIGH, from: 0.8, to: 0.15 },
-    minPosition: 0,
+    minProgress: 0.25,
     isInPosture: isHeadUp,
-    base: { joint: 'ankle', maxDriftM: 1 },
+    base: { joint: 'ankle', maxDriftM: { x: 1, y: 0.5 } },
     limb: 'leg',
-    combineSides: max,
+    isUnilateral: true,
     isSideViewRequired: true,
   },
   'pull-up': {
     startPosition: 'bottom',
+    measureLoadHeight: (joints) => -measureForearmHeight(joints),
+    minTravelM: 0.1,
     range: { chain: UPPER_ARM, from: 0.8, to: -0.4 },
-    isInPosture: (joints) => hasHandsUp(joints) && isUpright(joints),
-    base: { joint: 'wrist', maxDriftM: 0.2 },
+    isInPosture: (joints) => isUpright(joints) && hasHandsUp(joints),
+    base: { joint: 'wrist', maxDriftM: { x: 0.25, y: 0.2 } },
     limb: 'arm',
   },
   curl: {
     startPosition: 'bottom',
+    measureLoadHeight: ({ wrist, shoulder }) => measureHeight(wrist, shoulder),
+    minTravelM: 0.09,
     range: { chain: FOREARM, from: -0.85, to: 0.5 },
-    minProgress: 0.2,
     isInPosture: isUpright,
-    base: { joint: 'hip', maxDriftM: 0.25 },
+    base: { joint: 'hip', maxDriftM: { x: 0.2, y: 0.15 } },
     limb: 'arm',
-    combineSides: max,
+    isUnilateral: true,
   },
   row: {
     startPosition: 'bottom',
+    measureLoadHeight: measureForearmHeight,
+    minTravelM: 0.08,
     range: { chain: UPPER_ARM, from: -0.9, to: -0.3 },
-    isInPosture: (joints) => !hasHandsUp(joints) && isLeaning(joints),
-    base: { joint: 'hip', maxDriftM: 0.25 },
+    isInPosture: (joints) => isLeaning(joints) && !hasHandsUp(joints),
+    base: { joint: 'hip', maxDriftM: { x: 0.25, y: 0.25 } },
     limb: 'arm',
-    combineSides: max,
+    isUnilateral: true,
     isSideViewRequired: true,
   },
 };
-
-/** @type {Record<string, Lift>} By the `formCheckLift` of an exercise. */
-export const LIFTS = mapValues(DEFINITIONS, (definition) => ({ ...DEFAULTS, ...definition }));

@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
 import { roundTo } from '../../../shared/utils/numbers';
-import { measureTravel } from './createStrokeDetector';
 import { calculateMedian } from '../../../shared/utils/signalMath';
 
 const MIN_MEASURABLE_VISIBILITY = 0.6;
@@ -16,19 +15,18 @@ function canMeasureRange(lift, samples) {
 
 /** Returns the share of the standard that the rep covered. Movement beyond it adds nothing. */
 function measureRomPct(lift, { lifting, lowering }) {
-  const turningPoints = [lifting.from, lifting.to];
-  if (lift.startPosition === 'top') turningPoints.push(lowering.from);
-  const values = turningPoints.map(({ progress }) => clamp(progress, 0, 1));
-  return Math.round(100 * (Math.max(...values) - Math.min(...values)));
+  const strokes = lift.startPosition === 'top' ? [lowering, lifting] : [lifting];
+  const values = strokes.flatMap(({ progressValues }) => progressValues);
+  return Math.round(100 * (clamp(Math.max(...values), 0, 1) - clamp(Math.min(...values), 0, 1)));
 }
 
-/** Returns the figures of a rep. `liftingSpeed` is in standard ranges per second. */
+/** Returns the figures of a rep. `liftingSpeed` is in metres per second. */
 export function measureRep(lift, candidate) {
   const { lifting, lowering } = candidate;
   return {
-    romPct: canMeasureRange(lift, lifting.samples) ? measureRomPct(lift, candidate) : null,
+    romPct: canMeasureRange(lift, lifting.movingSamples) ? measureRomPct(lift, candidate) : null,
     loweringSec: lowering && roundTo(lowering.durationSec, 1),
     liftingSec: roundTo(lifting.durationSec, 1),
-    liftingSpeed: roundTo(measureTravel(lifting) / lifting.durationSec, 2),
+    liftingSpeed: roundTo(lifting.travelM / lifting.durationSec, 2),
   };
 }

@@ -1,10 +1,12 @@
 // A pose is `{ left, right }`, each a map of joints. A joint has x and y in frame heights, a
 // visibility from 0 to 1, and `world` coordinates in metres from the hips. Both y axes point down.
 import mapValues from 'lodash/mapValues';
+import max from 'lodash/max';
+import mean from 'lodash/mean';
 import { interpolate, measureDistance } from '../../../shared/utils/signalMath';
 
 const BODY_CHAIN = ['ankle', 'knee', 'hip', 'shoulder', 'elbow', 'wrist'];
-const MIN_RELATIVE_SIDE_VISIBILITY = 0.6;
+const MIN_RELATIVE_SIDE_VISIBILITY = 0.7;
 
 function sumOverSegments(joints, chain, measureSegment) {
   let sum = 0;
@@ -45,7 +47,7 @@ export function measureElevation(joints, chain) {
 }
 
 /** Returns the metres that the height of the frame spans at the lifter's distance. */
-export function measureFrameHeightM(joints) {
+function measureFrameHeightM(joints) {
   return (
     sumOverSegments(joints, BODY_CHAIN, (from, to) => measureDistance(from.world, to.world)) /
     sumOverSegments(joints, BODY_CHAIN, measureDistance)
@@ -59,24 +61,24 @@ function measureViewAngleDeg({ left, right }) {
   return (Math.atan2(depth, width) * 180) / Math.PI;
 }
 
-function measureSide(joints, { chain, from, to }) {
-  return {
-    progress: (measureElevation(joints, chain) - from) / (to - from),
-    visibility: Math.min(...chain.map((name) => joints[name].visibility)),
-  };
-}
-
-/** Measures `pose` against the standard of a lift. A side that the body hides is left out. */
-export function measurePose({ range, combineSides }, pose) {
-  const sides = [measureSide(pose.left, range), measureSide(pose.right, range)];
-  const visibility = Math.max(...sides.map((side) => side.visibility));
-  const visibleSides = sides.filter(
-    (side) => side.visibility >= MIN_RELATIVE_SIDE_VISIBILITY * visibility,
+/** Measures `pose` by the definition `lift`. A side that the body hides is left out. */
+export function measurePose(lift, pose) {
+  const { chain, from, to } = lift.range;
+  const getVisibility = (side) => Math.min(...chain.map((name) => side[name].visibility));
+  const visibility = Math.max(getVisibility(pose.left), getVisibility(pose.right));
+  const visibleSides = [pose.left, pose.right].filter(
+    (side) => getVisibility(side) >= MIN_RELATIVE_SIDE_VISIBILITY * visibility,
   );
+  const combineSides = lift.isUnilateral ? max : mean;
+  const joints = mergeSides(pose);
   return {
-    joints: mergeSides(pose),
-    progress: combineSides(visibleSides.map((side) => side.progress)),
+    joints,
     visibility,
+    heightM: combineSides(visibleSides.map(lift.measureLoadHeight)),
+    progress: combineSides(
+      visibleSides.map((side) => (measureElevation(side, chain) - from) / (to - from)),
+    ),
+    frameHeightM: measureFrameHeightM(joints),
     viewAngleDeg: measureViewAngleDeg(pose),
   };
 }

@@ -5,11 +5,11 @@ import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
 
 const BRIGHTNESS_INPUT = { sizePx: 16, normalizationMin: 0 };
-const CONFIDENT_PRESENCE = 0.95;
+const MIN_RELIABLE_PRESENCE = 0.95;
 const REGION_TIMEOUT_MS = 500;
 const SEARCH_INTERVAL_MS = 1000;
 const SWITCH_SCORE_RATIO = 1.25;
-const OUT_OF_POSTURE_WEIGHT = 0.4;
+const UNRELIABLE_SCORE_WEIGHT = 0.4;
 
 /**
  * Follows one person through the frames that `readFrameRegion(region, sizePx, normalizationMin)`
@@ -40,16 +40,28 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     return detection ? estimatePose(detection.region) : null;
   }
 
-  function scoreEstimate({ pose, region }) {
-    const centrality = 1 - Math.abs(region.x / aspectRatio - 0.5);
-    return region.size * centrality * (target.isInPosture(pose) ? 1 : OUT_OF_POSTURE_WEIGHT);
+  function isReliable(estimate) {
+    return estimate?.presence >= MIN_RELIABLE_PRESENCE && target.isInPosture(estimate.pose);
   }
 
-  async function selectBestPerson(estimate) {
-    const other = await detectPose((region) => !isSamePerson(region, estimate.region));
+  function scoreEstimate(estimate) {
+    const { x, size } = estimate.region;
+    const centrality = 1 - Math.abs(x / aspectRatio - 0.5);
+    return size * centrality * (isReliable(estimate) ? 1 : UNRELIABLE_SCORE_WEIGHT);
+  }
+
+  /** A wrong pose yields a crop that confirms it, so an unreliable track is detected afresh. */
+  async function improveEstimate(estimate) {
+    const shouldRedetect = !isReliable(estimate);
+    const canChangePerson = !target.isLocked();
+    if (!shouldRedetect && !canChangePerson) return estimate;
+
+    const other = await detectPose((region) =>
+      isSamePerson(region, trackedRegion) ? shouldRedetect : canChangePerson,
+    );
+    if (!estimate) return other;
     const isOtherBetter =
-      other?.presence >= CONFIDENT_PRESENCE &&
-      scoreEstimate(other) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
+      isReliable(other) && scoreEstimate(other) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
     return isOtherBetter ? other : estimate;
   }
 
@@ -57,12 +69,9 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     if (!trackedRegion) return detectPose(() => true);
 
     const estimate = await estimatePose(trackedRegion);
-    if (!estimate)
-      return detectPose((region) => !target.isLocked() || isSamePerson(region, trackedRegion));
-    if (target.isLocked() || timestampMs - searchMs < SEARCH_INTERVAL_MS) return estimate;
-
+    if (estimate && timestampMs - searchMs < SEARCH_INTERVAL_MS) return estimate;
     searchMs = timestampMs;
-    return selectBestPerson(estimate);
+    return improveEstimate(estimate);
   }
 
   /** Returns `{ timestampMs, aspectRatio, brightness, pose }`. `pose` is null without a person. */
