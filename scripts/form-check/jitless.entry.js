@@ -1,0 +1,3 @@
+import { timeSquatSet } from './timeSquatSet';
+
+timeSquatSet().then((frameMs) => console.log(JSON.stringify(frameMs)));
