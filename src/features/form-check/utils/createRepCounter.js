@@ -13,11 +13,19 @@ const MAX_REP_DURATION_MS = 15_000;
 
 /** A segment is a run of usable frames. No rep spans two segments. */
 function createSegment(lift) {
-  return {
-    createSample: createSampler(lift),
-    detectStrokes: createStrokeDetector(lift.minTravelM),
-    history: [],
-  };
+  const createSample = createSampler(lift);
+  const detectStrokes = createStrokeDetector(lift.minTravelM);
+  const history = [];
+
+  /** Returns the candidate rep after `measurement`, or null. */
+  function addMeasurement(measurement, timestampMs) {
+    const sample = createSample(measurement, timestampMs);
+    history.push(sample);
+    while (timestampMs - history[0].timestampMs > MAX_REP_DURATION_MS) history.shift();
+    return findCandidate(lift, detectStrokes(sample), history);
+  }
+
+  return { history, addMeasurement };
 }
 
 /** Counts the reps of one set from the tracker's frames, without look-ahead. */
@@ -44,22 +52,11 @@ export function createRepCounter(liftId) {
     const { timestampMs } = history.at(-1);
     const turningPoint = candidate.lifting.from;
     if (turningPoint === lastCount?.turningPoint) {
-      reviseLastRep(candidate, history);
+      reviseLastRep(candidate, segment.history);
     } else if (isRep(lift, candidate, timestampMs)) {
       reps = [...reps, measureRep(lift, candidate)];
       lastCount = { turningPoint, timestampMs };
     }
-  }
-
-  function addMeasurement(measurement, timestampMs) {
-    segment ??= createSegment(lift);
-    const { createSample, detectStrokes, history } = segment;
-    const sample = createSample(measurement, timestampMs);
-    history.push(sample);
-    while (sample.timestampMs - history[0].timestampMs > MAX_REP_DURATION_MS) history.shift();
-
-    const candidate = findCandidate(lift, detectStrokes(sample), history);
-    if (candidate) updateReps(candidate, history);
   }
 
   /** Returns `{ status, progress, reps }`. `reps` keeps its identity until a rep changes. */
@@ -70,7 +67,12 @@ export function createRepCounter(liftId) {
     const measurement = frame.pose && measurePose(lift, frame.pose);
     const findProblem = segment ? findFrameProblem : findStartProblem;
     const problem = findProblem(lift, frame, measurement);
-    if (!problem) addMeasurement(measurement, frame.timestampMs);
+    if (!problem) {
+      segment ??= createSegment(lift);
+      const candidate = segment.addMeasurement(measurement, frame.timestampMs);
+      if (candidate) updateReps(candidate, segment.history);
+    }
+
     return {
       status: segment ? 'counting' : (problem ?? 'outOfPosition'),
       progress: segment?.history.at(-1).progress ?? 0,

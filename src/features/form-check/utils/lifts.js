@@ -30,6 +30,7 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property range The standard: progress is 0 at elevation `from` of `chain`, and 1 at `to`.
  * @property [minProgress] The progress that a rep must reach.
  * @property isInPosture Holds throughout a rep. Other frames are not counted.
+ * @property [isInKeyPosture] Holds at some point while the load rises.
  * @property base The `joint` that stays within `maxDriftM` of its place while the load rises.
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
@@ -58,7 +59,8 @@ export const LIFTS = {
     range: { chain: THIGH_AND_TORSO, from: 0.55, to: 0.93 },
     minProgress: 0.7,
     isInPosture: hasHangingArms,
-    base: { joint: 'knee', maxDriftM: { x: 0.35, y: 0.35 } },
+    isInKeyPosture: isLeaning,
+    base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
     canPlatesHideLegs: true,
     isLoadOnFloor: true,
@@ -70,7 +72,7 @@ export const LIFTS = {
     range: { chain: THIGH_AND_TORSO, from: 0.93, to: 0.6 },
     minProgress: 0.25,
     isInPosture: hasHangingArms,
-    base: { joint: 'knee', maxDriftM: { x: 0.35, y: 0.35 } },
+    base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
     isSideViewRequired: true,
     canPlatesHideLegs: true,

@@ -38,6 +38,10 @@ function hasReachedMinProgress({ minProgress = -Infinity }, { progressValues }) 
   return Math.max(...progressValues) >= minProgress;
 }
 
+function hasPassedKeyPosture({ isInKeyPosture }, { movingSamples }) {
+  return !isInKeyPosture || movingSamples.some(({ joints }) => isInKeyPosture(joints));
+}
+
 function hasStationaryBase({ base: { joint, maxDriftM } }, { movingSamples }) {
   return ['x', 'y'].every((axis) => measureDriftM(movingSamples, joint, axis) <= maxDriftM[axis]);
 }
@@ -50,6 +54,7 @@ export function isRep(lift, candidate, timestampMs) {
   return (
     isComplete &&
     hasReachedMinProgress(lift, candidate.lifting) &&
+    hasPassedKeyPosture(lift, candidate.lifting) &&
     hasStationaryBase(lift, candidate.lifting)
   );
 }
@@ -61,8 +66,11 @@ export function isRepFinal(lift, msSinceCount) {
 
 /** The model cannot see the bar, but a lifter who stands up and walks off has left it behind. */
 export function hasLeftLoad(lift, { lifting, lowering }, history) {
+  if (!lift.isLoadOnFloor || lowering) return false;
+  if (!hasStationaryBase(lift, lifting)) return true;
+
   const windowStartMs = history.at(-1).timestampMs - WALK_WINDOW_MS;
-  if (!lift.isLoadOnFloor || lowering || windowStartMs < lifting.endMs) return false;
+  if (windowStartMs < lifting.endMs) return false;
   const samples = history.filter(({ timestampMs }) => timestampMs >= windowStartMs);
   return (
     samples.every(({ progress }) => progress >= lift.minProgress) &&

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import mean from 'lodash/mean';
+import partition from 'lodash/partition';
 import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
 import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
@@ -31,13 +32,13 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     return decodeLandmarks(await models.runLandmarks(readInput(region, LANDMARK_INPUT)), region);
   }
 
-  async function detectPose(isRegionAllowed) {
+  async function detectPeople() {
     const outputs = await models.runDetector(readInput(outerRegion, DETECTOR_INPUT));
-    const detection = maxBy(
-      decodeDetections(outputs, outerRegion).filter(({ region }) => isRegionAllowed(region)),
-      'scoreLogit',
-    );
-    return detection ? estimatePose(detection.region) : null;
+    return decodeDetections(outputs, outerRegion);
+  }
+
+  function estimateBestDetection(detections) {
+    return detections.length > 0 ? estimatePose(maxBy(detections, 'scoreLogit').region) : null;
   }
 
   function isReliable(estimate) {
@@ -56,17 +57,23 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     const canChangePerson = !target.isLocked();
     if (!shouldRedetect && !canChangePerson) return estimate;
 
-    const other = await detectPose((region) =>
-      isSamePerson(region, trackedRegion) ? shouldRedetect : canChangePerson,
+    const [ownDetections, otherDetections] = partition(await detectPeople(), ({ region }) =>
+      isSamePerson(region, trackedRegion),
     );
-    if (!estimate) return other;
-    const isOtherBetter =
-      isReliable(other) && scoreEstimate(other) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
-    return isOtherBetter ? other : estimate;
+    const alternatives = [
+      shouldRedetect && (await estimateBestDetection(ownDetections)),
+      canChangePerson && (await estimateBestDetection(otherDetections)),
+    ];
+    const alternative = maxBy(alternatives.filter(Boolean), scoreEstimate);
+    if (!estimate) return alternative;
+    const shouldSwitch =
+      isReliable(alternative) &&
+      scoreEstimate(alternative) > SWITCH_SCORE_RATIO * scoreEstimate(estimate);
+    return shouldSwitch ? alternative : estimate;
   }
 
   async function findPerson(timestampMs) {
-    if (!trackedRegion) return detectPose(() => true);
+    if (!trackedRegion) return estimateBestDetection(await detectPeople());
 
     const estimate = await estimatePose(trackedRegion);
     if (estimate && timestampMs - searchMs < SEARCH_INTERVAL_MS) return estimate;
