@@ -1,0 +1,175 @@
+import fc from 'fast-check';
+import clamp from 'lodash/clamp';
+import { buildSetFrames, countFrames, mapJoints } from '../../../../test/poseFixtures';
+import { createRepCounter } from './createRepCounter';
+import { LIFTS } from './lifts';
+
+const LIFT_IDS = Object.keys(LIFTS);
+
+const buildThreeReps = (liftId) => buildSetFrames({ liftId, repRanges: [1, 1, 1] });
+
+/** Rises from 0 at `startMs` to 1 at `endMs`. */
+const getRamp = (timestampMs, startMs, endMs) =>
+  clamp((timestampMs - startMs) / (endMs - startMs), 0, 1);
+
+function overrideBetween(frames, startMs, endMs, overrides) {
+  return frames.map((frame) =>
+    frame.timestampMs >= startMs && frame.timestampMs < endMs ? { ...frame, ...overrides } : frame,
+  );
+}
+
+function changeJoints(frames, getChanges) {
+  return frames.map((frame) => ({
+    ...frame,
+    pose: mapJoints(frame.pose, (joint, name) => getChanges({ ...frame, joint, name })),
+  }));
+}
+
+describe('counting', () => {
+  test.each(LIFT_IDS)('counts three reps of the %s', (liftId) => {
+    expect(countFrames(liftId, buildThreeReps(liftId)).reps).toHaveLength(3);
+  });
+
+  test('counts any mix of full and short reps at 8 to 30 frames a second', () => {
+    const sets = fc.record({
+      liftId: fc.constantFrom(...LIFT_IDS),
+      repRanges: fc.array(fc.double({ min: 0.7, max: 1.05, noNaN: true }), { maxLength: 4 }),
+      fps: fc.integer({ min: 8, max: 30 }),
+      yawDeg: fc.integer({ min: 0, max: 359 }),
+    });
+
+    fc.assert(
+      fc.property(sets, (set) => {
+        expect(countFrames(set.liftId, buildSetFrames(set)).reps).toHaveLength(
+          set.repRanges.length,
+        );
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+
+  test('counts a squat with a three-second pause at the bottom once', () => {
+    const getProgress = (ms) => getRamp(ms, 1000, 2000) - getRamp(ms, 5000, 6000);
+
+    const frames = buildSetFrames({ liftId: 'squat', getProgress, durationMs: 8000 });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(1);
+  });
+
+  test('counts a deadlift that stalls before the lockout once', () => {
+    const getProgress = (ms) => 0.6 * getRamp(ms, 1000, 2000) + 0.4 * getRamp(ms, 4000, 5000);
+
+    const frames = buildSetFrames({ liftId: 'deadlift', getProgress, durationMs: 6000 });
+
+    expect(countFrames('deadlift', frames).reps).toMatchObject([{ romPct: 100 }]);
+  });
+
+  test('counts squats from the shoulders while the legs are hidden', () => {
+    const frames = changeJoints(buildThreeReps('squat'), ({ timestampMs, joint, name }) =>
+      name === 'knee'
+        ? { visibility: 0.3, world: timestampMs > 0 ? { x: 0.4, y: 0, z: 0 } : joint.world }
+        : {},
+    );
+
+    expect(countFrames('squat', frames).reps).toHaveLength(3);
+  });
+
+  test.each(['squat', 'deadlift'])('a %s keeps its figures through a long rest', (liftId) => {
+    const frames = buildSetFrames({ liftId, repRanges: [1], durationMs: 25_000 });
+
+    expect(countFrames(liftId, frames).reps).toMatchObject([{ romPct: 100 }]);
+  });
+
+  test('rejects an unknown lift', () => {
+    expect(() => createRepCounter('plank')).toThrow('received plank');
+  });
+});
+
+describe('movements that are not reps', () => {
+  test('ignores a dip of the knees', () => {
+    const frames = buildSetFrames({ liftId: 'squat', repRanges: [0.3, 0.3] });
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+
+  test('ignores a squat that never comes back up', () => {
+    const getProgress = (ms) => getRamp(ms, 1000, 2000);
+
+    const frames = buildSetFrames({ liftId: 'squat', getProgress, durationMs: 5000 });
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+
+  test('ignores getting under the bar, bracing and unracking it', () => {
+    const getProgress = (ms) => 0.58 * (getRamp(ms, 1000, 2000) - getRamp(ms, 5000, 5600));
+
+    const frames = buildSetFrames({ liftId: 'squat', getProgress, durationMs: 7000 });
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+
+  test('ignores squatting while the feet travel', () => {
+    const frames = changeJoints(buildThreeReps('squat'), ({ timestampMs, joint }) => ({
+      x: joint.x - 0.3 + (timestampMs % 2000) / 3300,
+    }));
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+
+  test.each([
+    ['bench-press', 'overhead-press'],
+    ['pull-up', 'overhead-press'],
+    ['overhead-press', 'bench-press'],
+    ['squat', 'romanian-deadlift'],
+    ['deadlift', 'squat'],
+    ['push-up', 'bench-press'],
+  ])('counts no %s during a set of the %s', (liftId, performedLiftId) => {
+    expect(countFrames(liftId, buildThreeReps(performedLiftId)).reps).toEqual([]);
+  });
+
+  test('takes back the rise of a deadlifter who leaves the bar and walks off', () => {
+    const getProgress = (ms) =>
+      getRamp(ms, 1000, 2000) - getRamp(ms, 2500, 3500) + getRamp(ms, 4500, 5500);
+    const frames = changeJoints(
+      buildSetFrames({ liftId: 'deadlift', getProgress, durationMs: 7500 }),
+      ({ timestampMs, joint }) => ({ x: joint.x + 0.3 * getRamp(timestampMs, 6000, 7500) }),
+    );
+
+    expect(countFrames('deadlift', frames).reps).toHaveLength(1);
+  });
+});
+
+describe('framing', () => {
+  test.each([
+    ['dark', { brightness: 0.02 }],
+    ['outOfFrame', { pose: null }],
+  ])('reports %s and counts nothing for frames with %j', (status, overrides) => {
+    const frames = overrideBetween(buildThreeReps('squat'), 0, Infinity, overrides);
+
+    expect(countFrames('squat', frames)).toMatchObject({ status, reps: [] });
+  });
+
+  test('reports outOfFrame when the knees are below the frame', () => {
+    const frames = changeJoints(buildThreeReps('squat'), ({ joint }) => ({ y: joint.y + 0.5 }));
+
+    expect(countFrames('squat', frames).status).toBe('outOfFrame');
+  });
+
+  test('reports outOfPosition for a bench presser who is still standing', () => {
+    const frames = buildSetFrames({ liftId: 'curl' });
+
+    expect(countFrames('bench-press', frames).status).toBe('outOfPosition');
+  });
+
+  test('drops an interrupted rep and keeps the count', () => {
+    const frames = overrideBetween(buildThreeReps('squat'), 3900, 4900, { pose: null });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(2);
+  });
+
+  test('keeps a rep through a few lost frames', () => {
+    const frames = overrideBetween(buildThreeReps('squat'), 3900, 4200, { pose: null });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(3);
+  });
+});
