@@ -1,16 +1,23 @@
+import Apple from 'lucide-react-native/icons/apple';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { ResumeWorkoutBar } from '../features/workout';
 import { Text, Touchable } from '../shared/components';
 import { colors, sizes, spacing } from '../shared/theme';
 import { useTabPreloading } from './useTabPreloading';
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+const ICONS = { Today: Sun, Train: Dumbbell, Food: Apple, Body: PersonStanding, Coach: Users };
+
+export function TabBar({ state, navigation, insets }) {
   useTabPreloading(navigation);
 
   function renderTab(route, index) {
     const isSelected = index === state.index;
     const color = isSelected ? colors.textPrimary : colors.textTertiary;
-    const Icon = descriptors[route.key].options.icon;
+    const Icon = ICONS[route.name];
     return (
       <Touchable
         key={route.key}
