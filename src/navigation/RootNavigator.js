@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { NewPasswordScreen, useAuthState } from '../features/auth';
 import { routes as authRoutes } from '../features/auth/routes';
+import { InviteLinkListener } from '../features/coaching';
 import { OnboardingScreen } from '../features/onboarding';
 import { useProfileQuery } from '../features/profile';
 import { HealthRationaleLink } from '../features/readiness';
@@ -42,6 +43,7 @@ export function RootNavigator() {
       <SheetHost>
         {isSignedIn ? <SignedInContent /> : <StackNavigator routes={authRoutes} />}
         <HealthRationaleLink />
+        <InviteLinkListener />
       </SheetHost>
       <ToastHost />
     </NavigationContainer>

@@ -1,3 +1,4 @@
 export { TodayNutritionCard } from './components/TodayNutritionCard';
 export { useNutritionTarget, useSaveNutritionTarget } from './hooks/useNutritionTarget';
 export { calculateTargets, SAFEGUARD_MESSAGES } from './utils/calculateTargets';
+export { NUTRIENTS } from './utils/nutrients';

@@ -7,3 +7,4 @@ export { ReadinessCard } from './components/ReadinessCard';
 export { useHealthAccess } from './hooks/useHealthAccess';
 export { useTrainingAdvice } from './hooks/useTrainingAdvice';
 export { getReadinessBand } from './utils/bands';
+export { getStepName, RATINGS } from './utils/ratings';

@@ -7,6 +7,11 @@ const MESSAGES_BY_CODE = {
   invalid_email: "That doesn't look like an e-mail address.",
   email_taken: 'That e-mail already has an account. Sign in instead.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
+  ai_busy: 'The AI is busy right now. Try again in a moment.',
+  ai_failed: "The AI couldn't give a usable answer. Try again.",
+  ai_timeout: 'The AI took too long. Try again.',
+  ai_quota_exceeded: "You've used today's AI requests. Try again tomorrow.",
+  ai_unavailable: "AI isn't switched on for this Tercet server.",
   pro_required: 'This needs Tercet Pro.',
   not_found: "That isn't available any more.",
 };

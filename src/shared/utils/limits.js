@@ -10,6 +10,8 @@ export const LIMITS = {
   programWeeks: { min: 1, max: 16, isInteger: true },
   programDaysPerWeek: { min: 1, max: 7, isInteger: true },
   programItems: { maxCount: 20 },
+  designWeeks: { min: 4, max: 16, isInteger: true },
+  designDaysPerWeek: { min: 2, max: 6, isInteger: true },
 
   grams: { min: 1, max: 5000 },
   mealKcal: { min: 0, max: 50000 },
@@ -30,6 +32,8 @@ export const LIMITS = {
   name: { maxLength: 120 },
   foodName: { maxLength: 200 },
   notes: { maxLength: 2000 },
+  preferenceText: { maxLength: 500 },
+  chatQuestion: { maxLength: 1000 },
   email: { maxLength: 254 },
   password: { minLength: 8, maxLength: 200 },
 };

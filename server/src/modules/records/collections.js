@@ -1,4 +1,5 @@
 import * as bodyCollections from '../body/collections.js';
+import { coachCheckIns } from '../coaching/collections.js';
 import * as exerciseCollections from '../exercises/collections.js';
 import * as nutritionCollections from '../nutrition/collections.js';
 import { profiles } from '../profile/collections.js';
@@ -23,6 +24,7 @@ import * as wellnessCollections from '../wellness/collections.js';
 /** @type {Collection[]} */
 export const COLLECTIONS = Object.values({
   profiles,
+  coachCheckIns,
   ...bodyCollections,
   ...exerciseCollections,
   ...nutritionCollections,

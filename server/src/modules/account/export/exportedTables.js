@@ -8,6 +8,15 @@ function selectOwnRows(table) {
 export const EXPORTED_TABLES = {
   ...Object.fromEntries(COLLECTIONS.map(({ name }) => [name, selectOwnRows(name)])),
 
+  chatTurns: selectOwnRows('chatTurns'),
+  coachLinks: (database, userId) =>
+    database('coachLinks')
+      .whereRaw('? in (coach_id, client_id)', [userId])
+      .select('id', 'coachId', 'clientId', 'status', 'inviteEmail', 'createdAt'),
+
+  // Only sent messages, because a former coach must not regain the client's.
+  coachMessages: (database, userId) => database('coachMessages').where({ senderId: userId }),
+
   // The sets of a deleted session are stored only for its Undo.
   setEntries: (database, userId) =>
     database('setEntries')
