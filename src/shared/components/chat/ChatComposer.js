@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { colors, fonts, MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { cleanText } from '../../utils/fieldSchemas';
 import { IconButton } from '../IconButton';
@@ -13,6 +13,8 @@ const MAX_INPUT_HEIGHT = 132;
  * empty. The owner clears `text`, so that a failed send loses nothing.
  */
 export function ChatComposer({ label, text, onChangeText, onSend, isSendDisabled, ...inputProps }) {
+  const { fontScale } = useWindowDimensions();
+  const emptyHeight = sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
   const cleanedText = cleanText(text);
   const canSend = cleanedText !== '' && !isSendDisabled;
 
@@ -24,12 +26,11 @@ export function ChatComposer({ label, text, onChangeText, onSend, isSendDisabled
         value={text}
         onChangeText={onChangeText}
         multiline
-        rows={text === '' ? 1 : undefined}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.textPrimary}
-        style={styles.input}
+        style={[styles.input, text === '' && { height: emptyHeight }]}
         {...inputProps}
       />
       <IconButton
