@@ -7,13 +7,14 @@ const PROGRAM_SUMMARY_SQL = `
     'daysPerWeek', days_per_week,
     'startDate', created_at::date,
     'remainingDayCount', (
-      select count(*) from (
-        select (jsonb_path_query(days, '$[*].id') ->> 0)::uuid
-        except select unnest(skipped_day_ids)
-        except select program_day_id from sessions
-          where user_id = programs.user_id and status = 'completed'
+      select count(*) from jsonb_array_elements_text(jsonb_path_query_array(days, '$[*].id')) day_id
+      where day_id::uuid <> all (
+        (
+          select skipped_day_ids || array_agg(program_day_id) from sessions
+          where user_id = programs.user_id and status = 'completed' and program_day_id is not null
             and date >= programs.created_at::date - ${BACKDATING_MARGIN_DAYS}
-      ) as remaining_days
+        )::uuid[]
+      )
     )
   )
   from programs where user_id = link.client_id and status = 'active' limit 1`;
