@@ -1,2 +1,2 @@
+export { CoachBanner } from './components/CoachBanner';
 export { InviteLinkListener } from './components/InviteLinkListener';
-export const CoachBanner = () => null;

@@ -1,4 +1,5 @@
 import * as bodyCollections from './body';
+import * as coachingCollections from './coaching';
 import * as exerciseCollections from './exercises';
 import * as nutritionCollections from './nutrition';
 import * as profileCollections from './profile';
@@ -18,6 +19,7 @@ import * as wellnessCollections from './wellness';
 /** @type {Record<string, Collection>} */
 export const COLLECTIONS = {
   ...bodyCollections,
+  ...coachingCollections,
   ...exerciseCollections,
   ...nutritionCollections,
   ...profileCollections,

@@ -16,6 +16,8 @@ const RECORD_NAMES = {
   assessmentResults: 'Assessment',
   supplementItems: 'Supplement',
   supplementLogs: 'Supplement tick',
+  coachMessages: 'Message',
+  coachCheckIns: 'Weekly check-in',
 };
 
 export function describeSyncStatus({ failedCount, pendingCount, isSyncing, error }) {
