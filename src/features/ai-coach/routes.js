@@ -1,1 +1,3 @@
-export const routes = [];
+export const routes = [
+  { name: 'AiCoach', getComponent: () => require('./screens/AiCoachScreen').AiCoachScreen },
+];

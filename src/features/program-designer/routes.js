@@ -1,1 +1,6 @@
-export const routes = [];
+export const routes = [
+  {
+    name: 'ProgramDesigner',
+    getComponent: () => require('./screens/ProgramDesignerScreen').ProgramDesignerScreen,
+  },
+];

@@ -1,0 +1,27 @@
+import { calculateMinKcal } from '../../../../test/serverRules';
+import { calculateTargets } from '../../nutrition';
+
+// The feature's index also exports components, which need React Native.
+jest.mock('../../nutrition', () => jest.requireActual('../../nutrition/utils/calculateTargets'));
+
+const ATHLETE = {
+  sex: 'female',
+  ageYears: 30,
+  heightCm: 170,
+  weightKg: 65,
+  activityLevel: 'moderate',
+  goal: 'fat_loss',
+};
+
+test.each([
+  ['a minor', { ageYears: 17, sex: 'male', activityLevel: 'active' }],
+  ['an underweight adult', { weightKg: 53 }],
+  ['a small sedentary adult', { heightCm: 150, weightKg: 45, activityLevel: 'sedentary' }],
+])(
+  "the coach's lowest proposal for %s is the calculator's safeguarded target",
+  (_description, fields) => {
+    const athlete = { ...ATHLETE, ...fields };
+
+    expect(calculateMinKcal(athlete)).toBe(calculateTargets(athlete).target.kcal);
+  },
+);

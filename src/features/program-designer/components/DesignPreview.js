@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import {
+  DetailHeader,
+  IconButton,
+  ListCard,
+  MedicalAdviceNotice,
+  Screen,
+  SectionHeader,
+  SwitchRow,
+} from '../../../shared/components';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
+import { useAccount } from '../../auth';
+import { DesignSummary } from './DesignSummary';
+import { DesignWeeks } from './DesignWeeks';
+import { ReasoningCard } from './ReasoningCard';
+import { SaveDesignButton } from './SaveDesignButton';
+
+export function DesignPreview({ design, isForClient, onSwap, onRegenerate, onBack }) {
+  const { role } = useAccount();
+  const [shouldActivate, setShouldActivate] = useState(!isForClient);
+  useHardwareBack(onBack, useIsFocused());
+
+  const header = (
+    <DetailHeader title="Preview" backLabel="Change answers" onBack={onBack}>
+      <IconButton icon={RefreshCw} label="Design another version" onPress={onRegenerate} />
+    </DetailHeader>
+  );
+  const footer = (
+    <SaveDesignButton design={{ ...design, status: shouldActivate ? 'active' : 'archived' }} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <DesignSummary design={design} />
+      {role === 'coach' && (
+        <ListCard>
+          <SwitchRow
+            title="Make it my active program"
+            subtitle="Leave this off for a client's program"
+            isOn={shouldActivate}
+            onChange={setShouldActivate}
+          />
+        </ListCard>
+      )}
+      <DesignWeeks design={design} onSwap={onSwap} />
+      <SectionHeader title="Why this plan" />
+      <ReasoningCard reasoning={design.reasoning} />
+      <MedicalAdviceNotice />
+    </Screen>
+  );
+}
