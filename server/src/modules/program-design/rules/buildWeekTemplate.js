@@ -1,3 +1,4 @@
+import { keyBy } from 'lodash-es';
 import { allocateSets } from './allocateSets.js';
 import { completeDay } from './completeDay.js';
 import { prescribeLift } from './prescribeLift.js';
@@ -22,9 +23,9 @@ function getMaxLiftingDurationSec({ goal, sessionMinutes }) {
  */
 export function buildWeekTemplate(request, catalog) {
   const { slotsByTitle } = SPLITS[request.daysPerWeek];
-  const suitableExercises = listSuitableExercises(catalog, request);
+  const suitableExercisesById = keyBy(listSuitableExercises(catalog, request), 'id');
   const candidateDays = Object.values(slotsByTitle).map((slots) =>
-    selectExercises(slots, request, suitableExercises).map(({ exercise, isMainSlot }) => ({
+    selectExercises(slots, request, suitableExercisesById).map(({ exercise, isMainSlot }) => ({
       exercise,
       item: prescribeLift(exercise, request, isMainSlot),
     })),

@@ -46,11 +46,11 @@ function selectVariation(candidates, variationIndex) {
 }
 
 /** Returns `{ exercise, isMainSlot }` for each of a day's `slots` that can be filled. */
-export function selectExercises(slots, request, suitableExercises) {
+export function selectExercises(slots, request, suitableExercisesById) {
   const selections = [];
   for (const slot of slots) {
     const candidates = SLOTS[slot]
-      .flatMap((id) => suitableExercises.find((exercise) => exercise.id === id) ?? [])
+      .flatMap((id) => suitableExercisesById[id] ?? [])
       .filter((candidate) => !selections.some(({ exercise }) => exercise === candidate));
     if (candidates.length === 0) continue;
 
