@@ -83,5 +83,6 @@ test('ai coach when locked or unavailable', async ({ phone }) => {
   await phone.press('See Tercet Pro');
   await phone.press('Upgrade to Pro');
   await phone.getControl('Check again').waitFor();
+  await phone.getText('Tercet Pro is active').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'ai-coach-unavailable');
 });

@@ -1,4 +1,4 @@
-import { lowerCase, round } from 'lodash-es';
+import { lowerCase, maxBy, round } from 'lodash-es';
 
 const LOW_READINESS = 40;
 const KCAL_STEP = 200;
@@ -55,7 +55,7 @@ function answerSwap({ programExercises, question }) {
     replacementId ? plannedIds.map((exerciseId) => ({ exerciseId, replacementId })) : [],
   );
   const isMentioned = ({ exerciseId }) => lowerCase(question).includes(lowerCase(exerciseId));
-  const swap = swaps.find(isMentioned) ?? swaps[0];
+  const swap = maxBy(swaps.filter(isMentioned), 'exerciseId.length') ?? swaps[0];
   if (!swap) return { text: 'Start a program first, then I can suggest a swap.' };
   return {
     text: `Try ${lowerCase(swap.replacementId)} in place of ${lowerCase(swap.exerciseId)}. It trains the same movement with your equipment.`,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DiscardGuard, Screen } from '../../../shared/components';
 import { ChatComposer, ChatThread } from '../../../shared/components/chat';
+import { spacing } from '../../../shared/theme';
 import { LIMITS } from '../../../shared/utils/limits';
 import { useAskCoach } from '../hooks/useAskCoach';
 import { buildChatMessages } from '../utils/buildChatMessages';
@@ -38,7 +40,9 @@ export function CoachConversation({ turns, ...pagingProps }) {
     />
   ) : (
     openProposalTurn && (
-      <ProposalCard key={openProposalTurn.id} turn={openProposalTurn} canDismiss />
+      <View style={styles.openProposal}>
+        <ProposalCard key={openProposalTurn.id} turn={openProposalTurn} canDismiss />
+      </View>
     )
   );
   const header = (
@@ -73,3 +77,5 @@ export function CoachConversation({ turns, ...pagingProps }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ openProposal: { marginBottom: spacing.lg } });

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import {
   DetailHeader,
   IconButton,
@@ -17,9 +16,15 @@ import { DesignWeeks } from './DesignWeeks';
 import { ReasoningCard } from './ReasoningCard';
 import { SaveDesignButton } from './SaveDesignButton';
 
-export function DesignPreview({ design, isForClient, onSwap, onRegenerate, onBack }) {
+export function DesignPreview({
+  design,
+  shouldActivate,
+  onChangeActivation,
+  onSwap,
+  onRegenerate,
+  onBack,
+}) {
   const { role } = useAccount();
-  const [shouldActivate, setShouldActivate] = useState(!isForClient);
   useHardwareBack(onBack, useIsFocused());
 
   const header = (
@@ -38,9 +43,9 @@ export function DesignPreview({ design, isForClient, onSwap, onRegenerate, onBac
         <ListCard>
           <SwitchRow
             title="Make it my active program"
-            subtitle="Leave this off for a client's program"
+            subtitle="Turn this off for a client's program"
             isOn={shouldActivate}
-            onChange={setShouldActivate}
+            onChange={onChangeActivation}
           />
         </ListCard>
       )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { DiscardGuard } from '../../../shared/components';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { useProfile } from '../../profile';
@@ -15,6 +16,7 @@ export function ProgramDesignerScreen({ route }) {
     createDefaultRequest(profile),
   );
   const { design, pendingRequest, error, ...actions } = useProgramDesign();
+  const [shouldActivate, setShouldActivate] = useState(!route.params?.isForClient);
   const hasTypedText = Boolean(formState.dirtyFields.preferenceText);
   const hasOpenRequest = Boolean(pendingRequest || error);
 
@@ -22,7 +24,8 @@ export function ProgramDesignerScreen({ route }) {
     return (
       <DesignPreview
         design={design}
-        isForClient={route.params?.isForClient ?? false}
+        shouldActivate={shouldActivate}
+        onChangeActivation={setShouldActivate}
         onSwap={actions.swapExercise}
         onRegenerate={actions.regenerateDesign}
         onBack={actions.discardDesign}

@@ -33,11 +33,11 @@ const FULL_BODY_C = [
 const UPPER_A = [
   'benchPress',
   'row',
-  'shoulderPress',
+  'chestPress',
   'pulldown',
+  'lateralRaise',
   'pushdown',
   'curl',
-  'lateralRaise',
   'rearDelt',
 ];
 const UPPER_B = [
