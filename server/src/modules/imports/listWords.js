@@ -1,0 +1,10 @@
+import { deburr } from 'lodash-es';
+
+/** Returns the lower-case words and numbers of `text`, without accents or punctuation. */
+export function listWords(text) {
+  return (
+    deburr(text)
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
+}
