@@ -17,6 +17,17 @@ async function submitMailedCode(phone, email) {
   await phone.press('Continue');
 }
 
+test('a new user reaches Today with its empty states and a calorie target', async ({ phone }) => {
+  await signUp(phone);
+
+  await completeOnboarding(phone);
+
+  await expect(phone.getText('2,207')).toBeVisible();
+  for (const name of ['Do check-in', 'Design a program', 'Log a meal']) {
+    await expect(phone.getControl(name)).toBeVisible();
+  }
+});
+
 test('the onboarding weight becomes the first body entry', async ({ phone }) => {
   await signUp(phone);
   await completeOnboarding(phone);

@@ -65,3 +65,14 @@ test('two phones that check in offline on one day end with the later check-in', 
   await expect(getScoreGauge(phone, 60)).toBeVisible();
   expect(await account.listServerRecords('checkIns')).toMatchObject([{ readiness: 60 }]);
 });
+
+test('Today asks for a new check-in after local midnight', async ({ phone }) => {
+  await phone.page.clock.install({ time: new Date('2027-01-08T23:50') });
+  await phone.launchApp(await createAccount());
+  await submitCheckIn(phone, []);
+  await getScoreGauge(phone, 50).waitFor();
+
+  await phone.page.clock.fastForward('15:00');
+
+  await expect(phone.getControl('Do check-in')).toBeVisible();
+});

@@ -26,6 +26,19 @@ test('an entry queued while the server is unreachable survives a restart', async
   await expectOneUploadedWeight(account);
 });
 
+test('an entry whose response was dropped is stored once', async ({ phone }) => {
+  const account = await createAccount();
+  await phone.launchApp(account);
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await phone.page.route('**/body-entries/*', dropResponse, { times: 1 });
+  const retryResponse = phone.page.waitForResponse('**/body-entries/*', { timeout: 45_000 });
+
+  await logBodyWeight(phone, '82,5');
+  await retryResponse;
+
+  await expectOneUploadedWeight(account);
+});
+
 test('an entry is uploaded after the access token expired offline', async ({ phone }) => {
   const account = await queueBodyWeight(phone);
   const refreshResponse = phone.page.waitForResponse('**/auth/refresh', { timeout: 45_000 });
