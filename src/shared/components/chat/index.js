@@ -1,4 +1,3 @@
-export { ChatBubble } from './ChatBubble';
 export { ChatCard } from './ChatCard';
 export { ChatComposer } from './ChatComposer';
 export { ChatThread } from './ChatThread';
