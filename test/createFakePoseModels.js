@@ -40,7 +40,10 @@ export function createFakePoseModels() {
       // The last six anchors are at the centre of the last cell of the 7×7 grid.
       const anchorIndex = ANCHOR_COUNT - 1 - index;
       const keypoints = getAlignmentPoints(pose).flatMap(projectToRegion);
-      boxes.set(keypoints.map((value) => 224 * (value - 6.5 / 7)), 12 * anchorIndex + 4);
+      boxes.set(
+        keypoints.map((value) => 224 * (value - 6.5 / 7)),
+        12 * anchorIndex + 4,
+      );
       scoreLogits[anchorIndex] = CERTAIN_LOGIT - index;
     });
     return [boxes, scoreLogits];

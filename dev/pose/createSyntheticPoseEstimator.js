@@ -33,7 +33,7 @@ export function createSyntheticPoseEstimator(getSettings) {
   function SyntheticPoseCamera({ target: { liftId }, onFrame }) {
     const [frame, setFrame] = useState(null);
 
-    const emitFrame = useEffectEvent((timestampMs) => {
+    const emitFrame = useEffectEvent((startMs, elapsedMs) => {
       const {
         repRanges = [],
         pauseAtMs = Infinity,
@@ -42,9 +42,9 @@ export function createSyntheticPoseEstimator(getSettings) {
         ...options
       } = getScenario();
       if (isCameraFrozen) return;
-      const progress = getSetProgress(repRanges, Math.min(timestampMs, pauseAtMs));
+      const progress = getSetProgress(repRanges, Math.min(elapsedMs, pauseAtMs));
       const nextFrame = {
-        ...buildFrame({ liftId, progress, timestampMs, ...options }),
+        ...buildFrame({ liftId, progress, timestampMs: startMs + elapsedMs, ...options }),
         ...frameOverrides,
       };
       setFrame(nextFrame);
@@ -53,10 +53,11 @@ export function createSyntheticPoseEstimator(getSettings) {
 
     useEffect(() => {
       // Timestamps follow the frame count, so a busy machine plays the same set more slowly.
-      let timestampMs = 0;
+      const startMs = Date.now();
+      let elapsedMs = 0;
       const timer = setInterval(() => {
-        timestampMs += FRAME_INTERVAL_MS;
-        emitFrame(timestampMs);
+        elapsedMs += FRAME_INTERVAL_MS;
+        emitFrame(startMs, elapsedMs);
       }, FRAME_INTERVAL_MS);
       return () => clearInterval(timer);
     }, []);

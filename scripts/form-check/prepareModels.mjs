@@ -11,7 +11,7 @@ const RUNTIME_SOURCE_DIRECTORY = new URL(
 );
 const UNUSED_RUNTIME_PATTERN = /litert_wasm_(jspi|threaded)_/;
 
-// Landmarks, presence and world landmarks. The mask and the heatmap take 40% of the inference time.
+// Landmarks, presence and world landmarks. The mask and the heatmap are slow and unused.
 const LANDMARK_OUTPUT_INDEXES = [0, 1, 4];
 
 function readSourceModel(fileName) {

@@ -43,7 +43,11 @@ export function CameraFeed({ target, facing, onFrame, onFailure }) {
 
   const handleModelError = useEffectEvent((error) => reportFailure('model', error));
   useEffect(() => {
-    poseEstimator.loadModels().then(setModels, (error) => handleModelError(error));
+    let isMounted = true;
+    poseEstimator.loadModels().then(setModels, (error) => isMounted && handleModelError(error));
+    return () => {
+      isMounted = false;
+    };
   }, [poseEstimator]);
 
   if (!models || !isForeground) return null;

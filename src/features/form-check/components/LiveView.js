@@ -36,8 +36,8 @@ export function LiveView({ exercise, onFinish, onClose }) {
         onFrame={processFrame}
         onFailure={(cause) => onFinish(store.getState().reps, cause)}
       />
-      <PreviewScrim />
       <SkeletonOverlay store={store} liftId={liftId} />
+      <PreviewScrim />
       <Stack style={[styles.controls, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <LiveHeader
           onClose={onClose}

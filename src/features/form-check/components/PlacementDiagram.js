@@ -8,9 +8,8 @@ import { LIFT_GUIDES } from '../utils/liftGuides';
 import { Figure } from './Figure';
 
 const WIDTH = 350;
-const HEIGHT = 240;
-const FLOOR_Y = 200;
-const CEILING_Y = 12;
+const HEIGHT = 256;
+const FLOOR_Y = 216;
 const PHONE_X = 46;
 const LIFTER_X = 252;
 const UNITS_PER_METRE = 80;
@@ -31,7 +30,7 @@ function PhoneOnStand({ heightM }) {
   return (
     <G>
       <Path
-        d={`M${PHONE_X} ${lensY}L${viewEdgeX} ${CEILING_Y}H${WIDTH}V${FLOOR_Y}H${viewEdgeX}Z`}
+        d={`M${PHONE_X} ${lensY}L${viewEdgeX} 0H${WIDTH}V${FLOOR_Y}H${viewEdgeX}Z`}
         fill={colors.green}
         opacity={0.08}
       />

@@ -52,7 +52,7 @@ export function createRepCounter(liftId) {
     const { timestampMs } = history.at(-1);
     const turningPoint = candidate.lifting.from;
     if (turningPoint === lastCount?.turningPoint) {
-      reviseLastRep(candidate, segment.history);
+      reviseLastRep(candidate, history);
     } else if (isRep(lift, candidate, timestampMs)) {
       reps = [...reps, measureRep(lift, candidate)];
       lastCount = { turningPoint, timestampMs };

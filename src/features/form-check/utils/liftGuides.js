@@ -71,7 +71,7 @@ export const LIFT_GUIDES = {
     phoneHeightM: 1.3,
     placement: 'In front or behind, at chest height',
     framing: 'Keep the bar and your hips in the picture',
-    standard: 'from straight arms to your chin at the bar',
+    standard: 'from straight arms to elbows below your shoulders',
     startHint: 'Hang from the bar',
     equipment: ['pullUpBar'],
   },
@@ -84,7 +84,7 @@ export const LIFT_GUIDES = {
   },
   row: {
     ...STANDING_GUIDE,
-    standard: 'from straight arms to elbows level with your back',
+    standard: 'from straight arms to upper arms nearly level',
     startHint: 'Bend over, arms long',
     equipment: ['weight'],
   },
