@@ -28,6 +28,7 @@ const UNEXPORTED_TABLES = {
   photos: 'Exported as files',
   refresh_tokens: 'Credentials',
   record_versions: 'Sync state; each record has its updatedAt',
+  imported_sessions: 'Keys that keep a second import from repeating a session',
   program_origins: 'Each program has the same fields',
 };
 

@@ -20,17 +20,18 @@ function DeferredTasks() {
       <ProfileTasks />
       <ReadinessTasks />
       <SessionsTasks />
-      <SubscriptionTasks />
+
       <SupplementsTasks />
     </>
   );
 }
 
-/** Work that runs whichever screen is open. Only the workout's, which restores it, delays launch. */
+/** Work that runs whichever screen is open. Only the tier and the workout are needed at launch. */
 export function BackgroundTasks() {
   const hasLaunchSettled = useHasLaunchSettled();
   return (
     <>
+      <SubscriptionTasks />
       <WorkoutTasks />
       {hasLaunchSettled && <DeferredTasks />}
     </>

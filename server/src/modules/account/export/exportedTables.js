@@ -9,6 +9,7 @@ export const EXPORTED_TABLES = {
   ...Object.fromEntries(COLLECTIONS.map(({ name }) => [name, selectOwnRows(name)])),
 
   chatTurns: selectOwnRows('chatTurns'),
+  workoutImports: selectOwnRows('workoutImports'),
   coachLinks: (database, userId) =>
     database('coachLinks')
       .whereRaw('? in (coach_id, client_id)', [userId])
