@@ -22,6 +22,7 @@ export const ExerciseList = memo(function ExerciseList({
   query,
   filters,
   replacedExercise,
+  availableEquipment,
   selectedExercises,
   onPress,
   onCreate,
@@ -29,7 +30,7 @@ export const ExerciseList = memo(function ExerciseList({
 }) {
   const listRef = useRef(null);
   const { exercises, hasCatalog, isPending } = useExercises();
-  const rows = useExerciseRows(exercises, { query, filters, replacedExercise });
+  const rows = useExerciseRows(exercises, { query, filters, replacedExercise, availableEquipment });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

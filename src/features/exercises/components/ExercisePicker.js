@@ -11,8 +11,15 @@ import { ScreenOverlay } from './ScreenOverlay';
 /**
  * A full-screen picker, open for as long as it is mounted. `onSelect` receives an array in the
  * order of selection. With `replacedExercise`, the list starts with suggested swaps.
+ * `availableEquipment` replaces the profile's equipment in those and in the filter.
  */
-export function ExercisePicker({ canSelectMany = false, replacedExercise, onSelect, onClose }) {
+export function ExercisePicker({
+  canSelectMany = false,
+  replacedExercise,
+  availableEquipment,
+  onSelect,
+  onClose,
+}) {
   const [selectedExercises, setSelectedExercises] = useState([]);
   const [newExerciseName, setNewExerciseName] = useState(null);
   const title = replacedExercise ? 'Swap exercise' : 'Add exercise';
@@ -57,6 +64,7 @@ export function ExercisePicker({ canSelectMany = false, replacedExercise, onSele
       <Screen header={header} footer={footer} isScrollable={false}>
         <ExerciseBrowser
           replacedExercise={replacedExercise}
+          availableEquipment={availableEquipment}
           selectedExercises={canSelectMany ? selectedExercises : undefined}
           onPress={selectExercise}
           onCreate={setNewExerciseName}

@@ -6,8 +6,12 @@ import { filterExercises, suggestSwaps } from '../utils/filterExercises';
 import { createExerciseSearch } from '../utils/searchExercises';
 
 /** Returns the list rows for `query` and `filters`. The search index is built at the first query. */
-export function useExerciseRows(exercises, { query, filters, replacedExercise }) {
-  const { equipment } = useProfile();
+export function useExerciseRows(
+  exercises,
+  { query, filters, replacedExercise, availableEquipment },
+) {
+  const profile = useProfile();
+  const equipment = availableEquipment ?? profile.equipment;
   const getSearch = useMemo(() => once(() => createExerciseSearch(exercises)), [exercises]);
 
   return useMemo(() => {

@@ -37,6 +37,7 @@ export function DesignDayOverlay({ design, day, exercisesById, onSwap, onClose }
       {replacedExercise && (
         <ExercisePicker
           replacedExercise={replacedExercise}
+          availableEquipment={design.request.equipment}
           onSelect={swapExercise}
           onClose={() => setReplacedExercise(null)}
         />

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import {
+  ConfirmSheet,
   DetailHeader,
   IconButton,
   ListCard,
@@ -25,11 +27,22 @@ export function DesignPreview({
   onBack,
 }) {
   const { role } = useAccount();
-  useHardwareBack(onBack, useIsFocused());
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  function guardSwaps(action) {
+    if (design.hasSwaps) setBlockedAction({ onConfirm: action });
+    else action();
+  }
+
+  useHardwareBack(() => guardSwaps(onBack), useIsFocused());
 
   const header = (
-    <DetailHeader title="Preview" backLabel="Change answers" onBack={onBack}>
-      <IconButton icon={RefreshCw} label="Design another version" onPress={onRegenerate} />
+    <DetailHeader title="Preview" backLabel="Change answers" onBack={() => guardSwaps(onBack)}>
+      <IconButton
+        icon={RefreshCw}
+        label="Design another version"
+        onPress={() => guardSwaps(onRegenerate)}
+      />
     </DetailHeader>
   );
   const footer = (
@@ -53,6 +66,16 @@ export function DesignPreview({
       <SectionHeader title="Why this plan" />
       <ReasoningCard reasoning={design.reasoning} />
       <MedicalAdviceNotice />
+      {blockedAction && (
+        <ConfirmSheet
+          title="Discard your swaps?"
+          message="A new version won't have the exercises you swapped in."
+          confirmLabel="Discard swaps"
+          cancelLabel="Keep this version"
+          onConfirm={blockedAction.onConfirm}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import { swapDayExercise } from '../../programs';
 const DESIGN_TIMEOUT_MS = 30_000;
 
 /**
- * Holds the unsaved `design`: a ProgramDesign with its `request`, and the `id` that it will be saved
- * under. A failed or cancelled request keeps the previous design.
+ * Holds the unsaved `design`: a ProgramDesign with its `request`, the `id` that it will be saved
+ * under, and `hasSwaps` after a swap. A failed or cancelled request keeps the previous design.
  */
 export function useProgramDesign() {
   const api = useApi();
@@ -29,7 +29,7 @@ export function useProgramDesign() {
     const days = design.days.map((day) =>
       day.day === dayNumber ? swapDayExercise(day, previousExercise, nextExercise) : day,
     );
-    setDesign({ ...design, days });
+    setDesign({ ...design, days, hasSwaps: true });
   }
 
   return {

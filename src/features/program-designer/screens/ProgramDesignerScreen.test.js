@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { buildProgram } from '../../../../test/programFactories';
 import { readExerciseCatalog } from '../../../../test/readExerciseCatalog';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ProgramDesignerScreen } from './ProgramDesignerScreen';
+
+const EXERCISE_IDS = ['back-squat', 'front-squat'];
 
 async function renderDesigner(options) {
   const handleDesign = jest.fn(() => ({
@@ -11,11 +13,25 @@ async function renderDesigner(options) {
   }));
   const handleSave = jest.fn(({ body }) => ({ status: 201, data: body }));
   await renderWithProviders(ProgramDesignerScreen, {
-    localValues: { exerciseCatalog: { items: readExerciseCatalog(['back-squat']) } },
+    localValues: { exerciseCatalog: { items: readExerciseCatalog(EXERCISE_IDS) } },
     http: { 'POST /ai/program': handleDesign, 'POST /programs': handleSave },
     ...options,
   });
   return { handleDesign, handleSave };
+}
+
+async function openSwapPicker() {
+  await pressButton('Design program');
+  await pressButton('w1d1, upcoming');
+  await pressButton(/Back Squat/);
+}
+
+async function renderSwappedPreview() {
+  const handlers = await renderDesigner({ profile: { equipment: [] } });
+  await openSwapPicker();
+  await pressButton('Front Squat');
+  await pressButton('Back');
+  return handlers;
 }
 
 test('prefills the request from the profile', async () => {
@@ -45,4 +61,33 @@ test("saves a client's program without activating it, and goes back", async () =
 
   await screen.findByText('Previous screen');
   expect(handleSave.mock.calls[0][0].body.status).toBe('archived');
+});
+
+test("suggests swaps for the form's equipment, not the profile's", async () => {
+  await renderDesigner({ profile: { equipment: [] } });
+  await pressButton('Full gym', 'radio');
+
+  await openSwapPicker();
+
+  expect(await screen.findByText('Suggested swaps')).toBeOnTheScreen();
+});
+
+test.each(['Change answers', 'Design another version'])(
+  '"%s" asks before it discards a swap',
+  async (label) => {
+    await renderSwappedPreview();
+
+    await pressButton(label);
+
+    expect(await screen.findByText('Discard your swaps?')).toBeOnTheScreen();
+  },
+);
+
+test('designs another version once discarding the swaps is confirmed', async () => {
+  const { handleDesign } = await renderSwappedPreview();
+  await pressButton('Design another version');
+
+  await pressButton('Discard swaps');
+
+  await waitFor(() => expect(handleDesign).toHaveBeenCalledTimes(2));
 });
