@@ -20,7 +20,7 @@ const REFUSED_PHOTO_STATUSES = [413, 415];
 const getFileName = (checkInId) => `check-in-${checkInId}.jpg`;
 
 /** The ids of the check-ins whose photo is not uploaded yet. */
-const usePendingCheckInIds = () => useLocalValue('pendingCheckInPhotos', []);
+export const usePendingCheckInIds = () => useLocalValue('pendingCheckInPhotos', []);
 
 /** Returns a function that saves a check-in with its optional `photoUri`, like `saveRecord`. */
 export function useSaveCheckIn() {

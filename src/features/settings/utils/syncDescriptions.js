@@ -41,3 +41,15 @@ export function describeFailedEntry({ collection, record, failureCode }) {
         : "Tercet couldn't accept it. It is still on this phone.",
   };
 }
+
+/** Returns a warning about what exists only on this phone, or an empty text when nothing does. */
+export function describeSignOutLoss({ unsyncedCount, mealPhotoCount }) {
+  return [
+    unsyncedCount > 0 &&
+      `${formatCount(unsyncedCount, 'entry has', 'entries have')} not synced yet and will be lost. Connect to the internet first to keep everything.`,
+    mealPhotoCount > 0 &&
+      `${formatCount(mealPhotoCount, 'meal photo is', 'meal photos are')} still waiting in the Food tab and will be lost.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
