@@ -9,9 +9,16 @@ export function findTargetForDay(targets, day) {
   return sortedTargets.findLast(({ id }) => id <= day) ?? sortedTargets[0] ?? null;
 }
 
-/** Returns the weight change since `target` was calculated, or null while it needs no update. */
-export function findSignificantWeightChangeKg(target, weightKg) {
-  if (target?.method !== 'calculated' || !target.weightKg || !weightKg) return null;
-  const changeKg = roundTo(weightKg - target.weightKg, 2);
+/**
+ * Returns the weight change since `target` was calculated, or null while it needs no update.
+ *
+ * @param reading The latest `{ day, value }` of body weight, if there is one.
+ */
+export function findSignificantWeightChangeKg(target, reading) {
+  if (target?.method !== 'calculated' || !target.weightKg) return null;
+  // The weight typed into the calculator is newer than any reading from before the target.
+  if (!reading || reading.day < target.id) return null;
+
+  const changeKg = roundTo(reading.value - target.weightKg, 2);
   return Math.abs(changeKg) >= MIN_RECALCULATION_CHANGE_KG ? changeKg : null;
 }

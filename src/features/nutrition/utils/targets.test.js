@@ -4,6 +4,7 @@ const TARGETS = [
   { id: '2027-01-08', kcal: 2400 },
   { id: '2027-01-01', kcal: 2600 },
 ];
+const CALCULATED_TARGET = { id: '2027-01-08', method: 'calculated', weightKg: 80.1 };
 
 test.each([
   ['2026-12-31', 2600],
@@ -16,8 +17,19 @@ test.each([
 test.each([
   ['calculated', 78.1, -2],
   ['calculated', 78.2, null],
-  ['calculated', undefined, null],
   ['manual', 70, null],
 ])('for a %s target set at 80.1 kg, %s kg is a change of %s', (method, weightKg, expectedKg) => {
-  expect(findSignificantWeightChangeKg({ method, weightKg: 80.1 }, weightKg)).toBe(expectedKg);
+  const reading = { day: '2027-01-20', value: weightKg };
+
+  expect(findSignificantWeightChangeKg({ ...CALCULATED_TARGET, method }, reading)).toBe(expectedKg);
+});
+
+test('finds no weight change without a reading', () => {
+  expect(findSignificantWeightChangeKg(CALCULATED_TARGET, undefined)).toBeNull();
+});
+
+test('ignores a reading from before the target was calculated', () => {
+  const reading = { day: '2027-01-07', value: 75 };
+
+  expect(findSignificantWeightChangeKg(CALCULATED_TARGET, reading)).toBeNull();
 });

@@ -16,7 +16,7 @@ function describeWeightChange(changeKg, weightUnit) {
 export function TargetPrompt({ target }) {
   const navigation = useNavigation();
   const { weightUnit } = useUnits();
-  const changeKg = findSignificantWeightChangeKg(target, useLatestReadings().data?.weightKg?.value);
+  const changeKg = findSignificantWeightChangeKg(target, useLatestReadings().data?.weightKg);
 
   if (target && changeKg === null) return null;
   return (
