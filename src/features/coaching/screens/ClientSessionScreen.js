@@ -30,7 +30,7 @@ function SessionReport({ detail: { session, sets, customExercises } }) {
       {session.isReducedLoad && (
         <Notice
           color={colors.amber}
-          message="They took the lighter version, because readiness was low."
+          message="This was a lighter session, for a deload week or low readiness."
         />
       )}
       <SessionStats session={session} units={units} />
