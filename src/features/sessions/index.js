@@ -1,3 +1,4 @@
+export { DeletedSessionState } from './components/DeletedSessionState';
 export { PersonalRecordCards } from './components/PersonalRecordCards';
 export { SessionExerciseList } from './components/SessionExerciseList';
 export { SessionStats } from './components/SessionStats';
@@ -18,6 +19,7 @@ export {
   formatFormCheck,
   formatSessionDuration,
   formatSet,
+  getDistanceUnit,
   getExerciseUnits,
 } from './utils/formatting';
 export { getLoading } from './utils/loading';

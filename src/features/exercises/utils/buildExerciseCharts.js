@@ -4,7 +4,12 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import { roundTo } from '../../../shared/utils/numbers';
 import { fromMetric } from '../../../shared/utils/units';
-import { canEstimateOneRepMax, estimateOneRepMax, isCountedSet } from '../../sessions';
+import {
+  canEstimateOneRepMax,
+  estimateOneRepMax,
+  getDistanceUnit,
+  isCountedSet,
+} from '../../sessions';
 
 function listMetrics(exercise, units) {
   const { trackingType, loadType } = exercise;
@@ -28,7 +33,7 @@ function listMetrics(exercise, units) {
     },
     trackingType === 'distance' && {
       title: 'Distance',
-      unit: units.distanceUnit,
+      unit: getDistanceUnit(exercise, units),
       getValue: (set) => set.distanceM,
     },
     loadType === 'assistance'

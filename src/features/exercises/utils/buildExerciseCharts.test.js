@@ -4,6 +4,7 @@ import { buildExerciseCharts } from './buildExerciseCharts';
 // The feature's index also exports components, which need React Native.
 jest.mock('../../sessions', () => ({
   ...jest.requireActual('../../sessions/utils/estimateOneRepMax'),
+  ...jest.requireActual('../../sessions/utils/formatting'),
   ...jest.requireActual('../../sessions/utils/sets'),
 }));
 
@@ -47,4 +48,10 @@ test('the best assisted set has the least assistance', () => {
   ];
 
   expect(getValuesByTitle(sets, { exercise }).Assistance).toBe(20);
+});
+
+test('charts a carry in metres, as its sets are entered', () => {
+  const exercise = { category: 'core', trackingType: 'distance', loadType: 'per_dumbbell' };
+
+  expect(getValuesByTitle([{ weightKg: 24, distanceM: 40 }], { exercise }).Distance).toBe(40);
 });

@@ -1,10 +1,9 @@
 import difference from 'lodash/difference';
 import findKey from 'lodash/findKey';
 import { z } from 'zod';
+import { DEFAULT_REST_SEC } from '../../../shared/utils/exerciseRules';
 import { createNumberSchema, createTextSchema } from '../../../shared/utils/fieldSchemas';
 import { LIMITS } from '../../../shared/utils/limits';
-
-const DEFAULT_REST_SEC = 90;
 
 /** The combinations of `trackingType` and `loadType` that the form offers. */
 export const LOGGING_MODES = {

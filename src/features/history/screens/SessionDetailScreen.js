@@ -1,19 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import {
-  Button,
-  DetailHeader,
-  EmptyState,
-  IconButton,
-  Screen,
-  Skeleton,
-} from '../../../shared/components';
+import { Button, DetailHeader, IconButton, Screen, Skeleton } from '../../../shared/components';
 import { useRecordWriter } from '../../../storage';
 import { useExercises } from '../../exercises';
-import { useExerciseSettings, useSession } from '../../sessions';
+import { DeletedSessionState, useExerciseSettings, useSession } from '../../sessions';
 import { SessionContent } from '../components/SessionContent';
 import { SessionSheets } from '../components/SessionSheets';
 
@@ -49,11 +41,7 @@ export function SessionDetailScreen({ route }) {
   if (detail === null) {
     return (
       <Screen header={<DetailHeader />}>
-        <EmptyState
-          icon={Trash}
-          title="This workout was deleted"
-          message="Go back to see your other workouts."
-        />
+        <DeletedSessionState />
       </Screen>
     );
   }

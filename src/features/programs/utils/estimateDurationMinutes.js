@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
+import { DEFAULT_REST_SEC } from '../../../shared/utils/exerciseRules';
 import { parseRepsTarget } from '../../sessions';
 import { isLinkedToNext } from './programItems';
 
-const DEFAULT_REST_SEC = 90;
 const REPS_SET_DURATION_SEC = 45;
 const SETUP_DURATION_SEC = 150;
 const PACE_SEC_PER_M = 0.36;

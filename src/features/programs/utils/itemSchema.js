@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { isCountedInReps } from '../../../shared/utils/exerciseRules';
 import { createNumberSchema, toFieldText } from '../../../shared/utils/fieldSchemas';
 import { LIMITS } from '../../../shared/utils/limits';
 import { parseDecimal } from '../../../shared/utils/numbers';
 import { toMetric } from '../../../shared/utils/units';
 import { parseRepsTarget } from '../../sessions';
 import { formatRepsTarget } from './formatting';
-import { isCountedInReps } from './programItems';
 
 const STORED_SUFFIXES = { reps: '', durationSec: 's', distanceM: 'm' };
 const MILES_PATTERN = /\s*(mi|miles?)\s*$/i;

@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import { isCountedInReps } from '../../../shared/utils/exerciseRules';
 import { moveElement } from './moveElement';
 
 const DEFAULT_SET_COUNT = 3;
@@ -13,10 +14,6 @@ function getDefaultTarget({ category, trackingType, movementPattern }) {
   if (trackingType !== 'duration') return { sets: DEFAULT_SET_COUNT, repsTarget: '8-12' };
   if (isSteadyCardio) return { sets: 1, repsTarget: '20 min' };
   return { sets: category === 'mobility' ? 1 : DEFAULT_SET_COUNT, repsTarget: '45s' };
-}
-
-export function isCountedInReps({ trackingType }) {
-  return trackingType === 'weight_reps' || trackingType === 'bodyweight_reps';
 }
 
 export function createItem(exercise) {

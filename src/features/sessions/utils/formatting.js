@@ -1,9 +1,9 @@
 import { formatClock, formatHoursAndMinutes } from '../../../shared/utils/durations';
+import { isCountedInReps } from '../../../shared/utils/exerciseRules';
 import { formatCount } from '../../../shared/utils/numbers';
 import { formatQuantity } from '../../../shared/utils/units';
 
 const WEIGHT_SIGNS = { added: '+', assistance: '−' };
-const TIMED_TRACKING_TYPES = ['duration', 'distance'];
 const MINUTE_MS = 60_000;
 
 /** Returns the profile's `units` with the weight unit of an exercise's `setting`, if it has one. */
@@ -32,7 +32,7 @@ function formatAmount({ weightKg, reps, durationSec, distanceM }, exercise, unit
     durationSec > 0 && formatClock(durationSec),
   ].filter(Boolean);
   if (measures.length > 0 && !reps) return measures.join(' in ');
-  if (!reps && TIMED_TRACKING_TYPES.includes(exercise.trackingType)) return formatClock(0);
+  if (!reps && !isCountedInReps(exercise)) return formatClock(0);
   return weightKg > 0 ? String(reps) : formatCount(reps, 'rep');
 }
 

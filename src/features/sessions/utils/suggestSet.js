@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
+import { isCountedInReps } from '../../../shared/utils/exerciseRules';
 import { fromMetric, toMetric } from '../../../shared/utils/units';
 import { canEstimateOneRepMax, getEpleyFactor } from './estimateOneRepMax';
 import { roundToLoadable, scaleWeight } from './loading';
@@ -120,6 +121,7 @@ function reduceLoad(suggestion, { exercise, loading, loadFactor }) {
  * @param options.loadFactor Below 1 on a reduced-load day.
  */
 export function suggestSet(options) {
+  const { exercise, loading } = options;
   const suggestion = suggestAtFullLoad(options);
   const {
     weight,
@@ -128,5 +130,13 @@ export function suggestSet(options) {
     distanceM = null,
     reason,
   } = options.loadFactor < 1 ? reduceLoad(suggestion, options) : suggestion;
-  return { weightKg: toMetric(weight, options.loading.unit), reps, durationSec, distanceM, reason };
+
+  // An import or an edited exercise leaves values in history that the set card has no field for.
+  return {
+    weightKg: exercise.loadType === 'none' ? 0 : toMetric(weight, loading.unit),
+    reps: isCountedInReps(exercise) ? reps : 0,
+    durationSec: isCountedInReps(exercise) ? null : durationSec,
+    distanceM: exercise.trackingType === 'distance' ? distanceM : null,
+    reason,
+  };
 }

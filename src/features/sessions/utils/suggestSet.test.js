@@ -168,3 +168,12 @@ test('shortens the ramp for a light working weight', () => {
 test('drops to a loadable 80% for a drop set', () => {
   expect(suggestDropWeightKg(102.5, BACK_SQUAT, BARBELL_LOADING)).toBe(82.5);
 });
+
+test.each([
+  ['plank', PLANK, { weightKg: 0, reps: 0, durationSec: 45, distanceM: null }],
+  ['squat', BACK_SQUAT, { weightKg: 40, reps: 8, durationSec: null, distanceM: null }],
+])('carries over only the values that a %s tracks', (_name, exercise, expectedValues) => {
+  const lastSets = [{ weightKg: 40, reps: 8, durationSec: 45, distanceM: 100 }];
+
+  expect(getSuggestion(lastSets, { exercise, target: null })).toMatchObject(expectedValues);
+});

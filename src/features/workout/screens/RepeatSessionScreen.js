@@ -10,7 +10,7 @@ import {
 import { colors } from '../../../shared/theme';
 import { formatCount } from '../../../shared/utils/numbers';
 import { useExercises } from '../../exercises';
-import { getExercise, groupSetsByExercise, useSession } from '../../sessions';
+import { DeletedSessionState, getExercise, groupSetsByExercise, useSession } from '../../sessions';
 import { StartWorkoutButton } from '../components/StartWorkoutButton';
 import { buildRepeatPlan, countPlannedSets } from '../utils/plans';
 
@@ -28,7 +28,7 @@ export function RepeatSessionScreen({ route }) {
   if (!detail || isPending) {
     return (
       <Screen header={header}>
-        <Skeleton heights={[90, 280]} />
+        {detail === null ? <DeletedSessionState /> : <Skeleton heights={[90, 280]} />}
       </Screen>
     );
   }

@@ -234,3 +234,16 @@ test('a mobility session on a very low day leaves the program day undone', async
     expect.objectContaining({ title: 'Mobility', programDayId: null }),
   );
 });
+
+test.each(['RepeatSession', 'WorkoutSummary'])(
+  '%s says that its session was deleted',
+  async (routeName) => {
+    const { getComponent } = routes.find(({ name }) => name === routeName);
+
+    await renderWithProviders(getComponent(), {
+      params: { sessionId: 'deleted', date: '2026-01-05' },
+    });
+
+    expect(await screen.findByText('This workout was deleted')).toBeOnTheScreen();
+  },
+);

@@ -5,6 +5,7 @@ import { addDays } from '../../../shared/utils/days';
 import { MuscleSetsCard } from '../../exercises';
 import {
   countSetsByExercise,
+  DeletedSessionState,
   findSessionRecords,
   findTopSet,
   formatSet,
@@ -46,6 +47,10 @@ function TopSetList({ sets, context: { exercisesById, settingsById, units } }) {
 }
 
 function Summary({ detail, history, context, accent }) {
+  if (detail === null) return <DeletedSessionState />;
+  if (!detail || !history || !context)
+    return <Skeleton heights={[100, 70, 200, 170]} style={styles.heading} />;
+
   const { session, sets } = detail;
   const { exercisesById, summariesById, settingsById, units } = context;
   const records = findSessionRecords(detail, summariesById, exercisesById);
@@ -86,11 +91,7 @@ export function WorkoutSummaryScreen({ navigation, route }) {
         <Button label="Done" color={accent} disabled={isGuarded} onPress={navigation.popToTop} />
       }
     >
-      {context && detail && history ? (
-        <Summary detail={detail} history={history} context={context} accent={accent} />
-      ) : (
-        <Skeleton heights={[100, 70, 200, 170]} style={styles.heading} />
-      )}
+      <Summary detail={detail} history={history} context={context} accent={accent} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_REST_SEC } from '../../../shared/utils/exerciseRules';
 import {
   calculateSetVolumeKg,
   EMPTY_EXERCISE_SUMMARY,
@@ -10,8 +11,6 @@ import {
 } from '../../sessions';
 import { prefillSets } from './prefillSets';
 import { findItemOfSet, isCompleted } from './selectors';
-
-const DEFAULT_REST_SEC = 90;
 
 /** A swap can leave a target, such as reps, that the new exercise does not track. */
 function resolveTarget({ repsTarget }, fields) {
