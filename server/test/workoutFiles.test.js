@@ -22,6 +22,9 @@ test.each([
   ['CRLF line endings', (text) => text.replace(/\r?\n/g, '\r\n')],
   ['CR line endings', (text) => text.replace(/\r?\n/g, '\r')],
   ['decimal commas', (text) => text.replaceAll('.', ',').replaceAll('"', '')],
+  ['units in its cells', (text) => text.replaceAll('92.5', '92.5 kg').replace('2000.0', '2 km')],
+  ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
+  ['full-width digits', (text) => text.replace('92.5', '９２．５')],
   ['tabs', (text) => text.replaceAll(';', '\t')],
   ['blank rows', (text) => text.replaceAll('\n', '\n;;;\n\n')],
   ['an upper-case header', (text) => text.replace(/.*/, (header) => header.toUpperCase())],
@@ -56,6 +59,17 @@ describe('sets', () => {
     expect(await parseSets(buildStrongExport({ Distance: 2 }), { weightUnit: 'lb' })).toMatchObject(
       [{ distanceM: 3218.688 }],
     );
+  });
+
+  test('another spelling of a title or an exercise does not split the workout', async () => {
+    const text = buildStrongExport(
+      {},
+      { 'Workout Name': 'LOWER A.', 'Exercise Name': 'squat  (barbell)' },
+    );
+
+    expect((await parseFile(text)).workouts).toMatchObject([
+      { title: 'Lower A', blocks: [{ name: 'Squat (Barbell)', sets: [{}, {}] }] },
+    ]);
   });
 
   test('identical rows are distinct sets', async () => {
@@ -108,6 +122,7 @@ describe('unreadable rows', () => {
   test.each([
     ['Weight', 'heavy', 'invalid_number'],
     ['Weight', '500.5', 'out_of_range'],
+    ['Weight', '2 plates', 'unknown_unit'],
     ['Reps', '5.5', 'invalid_number'],
     ['Seconds', '1.200', 'ambiguous_number'],
     ['Date', '2026-02-31 10:00:00', 'invalid_date'],

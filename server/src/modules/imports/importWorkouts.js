@@ -41,7 +41,7 @@ export async function importWorkouts(database, userId, fileBytes, options) {
     const matches = await resolveExercises(
       transaction,
       userId,
-      listFileExercises(workouts),
+      await listFileExercises(workouts),
       options.exerciseMappings,
     );
 

@@ -1,4 +1,4 @@
-import { pick, uniq } from 'lodash-es';
+import { map, pick, uniq } from 'lodash-es';
 import { customExercises } from '../exercises/collections.js';
 import { saveRecords } from '../records/repository.js';
 import { sessions, setEntries } from '../training/collections.js';
@@ -30,33 +30,33 @@ export async function saveImport(transaction, userId, { workouts, matches, repor
     hasPairWeights: options.hasPairWeights,
     updatedAt,
   };
+  const pendingSessions = [];
 
-  async function saveWorkouts(batch) {
-    const records = batch.map((workout) => buildSessionRecords(workout, context));
-    // Sets come first in the change feed, so a phone never shows a session without them.
-    await saveRecords(
-      transaction,
-      setEntries,
-      userId,
-      records.flatMap(({ sets }) => sets),
-    );
-    await saveRecords(
-      transaction,
-      sessions,
-      userId,
-      records.map(({ session }) => session),
-    );
+  async function saveSets(workoutBatch) {
+    const batchSets = [];
+    for (const workout of workoutBatch) {
+      const { session, sets } = buildSessionRecords(workout, context);
+      pendingSessions.push({ session, sourceKey: workout.sourceKey });
+      batchSets.push(...sets);
+    }
+    await saveRecords(transaction, setEntries, userId, batchSets);
+  }
+
+  async function saveSessions(batch) {
+    await saveRecords(transaction, sessions, userId, map(batch, 'session'));
     await insertImportedSessions(
       transaction,
-      batch.map(({ sourceKey }, index) => ({
+      batch.map(({ session, sourceKey }) => ({
         userId,
         importId,
         sourceKey,
-        sessionId: records[index].session.id,
+        sessionId: session.id,
       })),
     );
   }
 
-  await forEachBatch(workouts, saveWorkouts, ({ storedSetCount }) => storedSetCount);
+  // Sets come first in the change feed, so a phone never shows a session without them.
+  await forEachBatch(workouts, saveSets, ({ storedSetCount }) => storedSetCount);
+  await forEachBatch(pendingSessions, saveSessions);
   return importId;
 }

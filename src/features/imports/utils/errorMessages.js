@@ -21,7 +21,7 @@ const ROW_CAUSE_TEXTS = {
   invalid_number: "isn't a valid number",
   ambiguous_number: 'could mean decimals or thousands',
   out_of_range: 'is outside what Tercet can store',
-  unknown_unit: "isn't a known unit",
+  unknown_unit: 'has an unknown unit',
 };
 
 export function describeUnreadableRow({ cause, column, value }) {

@@ -7,6 +7,7 @@ import { RowError } from './RowError.js';
 // As on the phone, four decimals let every quarter pound round-trip.
 const STORED_DIGIT_COUNT = 4;
 const BLANK_OR_ZERO_PATTERN = /^[0.,]*$/;
+const UNIT_SUFFIX_PATTERN = /(?<=\d\s?)[a-z]+$/i;
 
 /**
  * Returns functions that read a field from a row's `cells`, or throw a RowError. `assumedUnits`
@@ -15,16 +16,11 @@ const BLANK_OR_ZERO_PATTERN = /^[0.,]*$/;
 export function createCellReader({ columns, delimiter }, defaultUnits) {
   const assumedUnits = {};
 
-  // PostgreSQL cannot store NUL.
   function readText(cells, field) {
-    return cells[columns[field]?.index]?.replaceAll('\0', '').trim() ?? '';
+    return cells[columns[field]?.index]?.trim() ?? '';
   }
 
-  /** Returns the number from 0 to `max`, or null for a blank cell. */
-  function readNumber(cells, field, { max, isInteger = false }) {
-    const text = readText(cells, field);
-    if (text === '') return null;
-
+  function parseNumber(text, field, { max, isInteger = false }) {
     const readings = listNumberReadings(text).filter(
       (value) => !isInteger || Number.isInteger(value),
     );
@@ -35,6 +31,12 @@ export function createCellReader({ columns, delimiter }, defaultUnits) {
     const canBeGrouped = text.endsWith('0') || text.includes(delimiter);
     if (values.length > 1 && canBeGrouped) throw new RowError('ambiguous_number', field);
     return values[0];
+  }
+
+  /** Returns the number from 0 to `limit.max`, or null for a blank cell. */
+  function readNumber(cells, field, limit) {
+    const text = readText(cells, field);
+    return text === '' ? null : parseNumber(text, field, limit);
   }
 
   function getDefaultUnit(unitField) {
@@ -51,15 +53,20 @@ export function createCellReader({ columns, delimiter }, defaultUnits) {
 
   /** Returns the 'weight' in kilograms or the 'distance' in metres. A blank cell is 0. */
   function readQuantity(cells, field, max) {
-    if (BLANK_OR_ZERO_PATTERN.test(readText(cells, field))) return 0;
+    const text = readText(cells, field);
+    const [cellUnit = ''] = text.match(UNIT_SUFFIX_PATTERN) ?? [];
+    const numberText = text.slice(0, text.length - cellUnit.length).trimEnd();
+    if (BLANK_OR_ZERO_PATTERN.test(numberText)) return 0;
 
     const unitField = `${field}Unit`;
-    const rowUnit = readText(cells, unitField).toLowerCase().replace('.', '');
-    const factor = UNIT_FACTORS[field].get(
-      rowUnit || columns[field].unit || getDefaultUnit(unitField),
+    const unit =
+      cellUnit || readText(cells, unitField) || columns[field].unit || getDefaultUnit(unitField);
+    const factor = UNIT_FACTORS[field].get(unit.toLowerCase().replace('.', ''));
+    if (!factor) throw new RowError('unknown_unit', cellUnit ? field : unitField);
+    return round(
+      parseNumber(numberText, field, { max: max / factor }) * factor,
+      STORED_DIGIT_COUNT,
     );
-    if (!factor) throw new RowError('unknown_unit', unitField);
-    return round(readNumber(cells, field, { max: max / factor }) * factor, STORED_DIGIT_COUNT);
   }
 
   return { readText, readNumber, readQuantity, assumedUnits };

@@ -1,53 +1,21 @@
+import { memoize } from 'lodash-es';
 import { HttpError } from '../../../http/HttpError.js';
-import {
-  MAX_FILE_SET_COUNT,
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_WORKOUT_SET_COUNT,
-} from '../limits.js';
+import { MAX_FILE_SET_COUNT, MAX_NAME_LENGTH, MAX_WORKOUT_SET_COUNT } from '../limits.js';
+import { listWords } from '../listWords.js';
 import { splitSet } from '../splitSet.js';
 import { readSet } from './readSet.js';
 import { RowError } from './RowError.js';
 import { parseLocalTime } from './times.js';
+import { addNotes, formatNotes, selectBlock, truncateText } from './workoutParts.js';
 
-function truncateText(workout, text, maxLength) {
-  if (text.length <= maxLength) return text;
-  workout.adjustments.push('truncatedText');
-  return text.slice(0, maxLength).toWellFormed();
-}
+const collapseSpaces = (text) => text.replace(/\s+/g, ' ');
+const getSpellingKey = (text) => listWords(text).join(' ') || text;
 
-/** Hevy writes a line break as a backslash and an n. */
-function formatNotes(workout, text) {
-  return truncateText(workout, text.replaceAll('\\n', '\n').trim(), MAX_NOTES_LENGTH);
-}
-
-/**
- * Returns the block of `workout` that a row belongs to, adding it if it is new. An exercise that
- * returns continues its block when its set number does, as in an interleaved superset.
- */
-function selectBlock(workout, name, setNumber) {
-  const { blocks } = workout;
-  const block = blocks.findLast((candidate) => candidate.name === name);
-  const hasRestarted = block !== blocks.at(-1) && !(setNumber > block?.lastSetNumber);
-  if (block && !hasRestarted) return block;
-  blocks.push({ name, sets: [], lastSetNumber: 0, lastNotes: '', pendingNotes: '' });
-  return blocks.at(-1);
-}
-
-/** Gives a row's `notes` to the block's latest set, or to its first set once there is one. */
-function addNotes(workout, block, notes) {
-  // Hevy repeats an exercise's note on each of its rows.
-  const newNotes = notes === block.lastNotes ? '' : notes;
-  block.lastNotes = notes;
-  if (!newNotes && !block.pendingNotes) return;
-
-  const set = block.sets.at(-1);
-  const text = formatNotes(
-    workout,
-    [block.pendingNotes, set?.notes, newNotes].filter(Boolean).join('\n'),
-  );
-  if (set) set.notes = text;
-  block.pendingNotes = set ? '' : text;
+/** Returns a function that maps each spelling of a name to the first spelling that it received. */
+function createSpellingNormalizer() {
+  const getFirstSpelling = memoize(collapseSpaces, getSpellingKey);
+  // The outer cache avoids computing the key for every row.
+  return memoize(getFirstSpelling);
 }
 
 /**
@@ -56,6 +24,8 @@ function addNotes(workout, block, notes) {
  */
 export function createWorkoutCollector(cellReader, dialect) {
   const { readText } = cellReader;
+  const getTitleKey = memoize(getSpellingKey);
+  const normalizeSpelling = createSpellingNormalizer();
   const workoutsByKey = new Map();
   let fileSetCount = 0;
 
@@ -83,11 +53,11 @@ export function createWorkoutCollector(cellReader, dialect) {
     const [number, start, title] = ['workoutNumber', 'start', 'title'].map((field) =>
       readText(row.cells, field),
     );
-    const key = `${number}\n${start}\n${title}`;
+    const key = `${number}\n${start}\n${getTitleKey(title)}`;
     if (!workoutsByKey.has(key)) workoutsByKey.set(key, createWorkout(row));
 
     const workout = workoutsByKey.get(key);
-    workout.title ??= truncateText(workout, title.normalize(), MAX_NAME_LENGTH);
+    workout.title ??= truncateText(workout, collapseSpaces(title), MAX_NAME_LENGTH);
     workout.notes ||= formatNotes(workout, readText(row.cells, 'workoutNotes'));
     return workout;
   }
@@ -106,7 +76,7 @@ export function createWorkoutCollector(cellReader, dialect) {
   function addRow(row) {
     if (row.isMalformed) throw new RowError('malformed_row');
     const workout = selectWorkout(row);
-    const name = readText(row.cells, 'exerciseName').normalize();
+    const name = normalizeSpelling(readText(row.cells, 'exerciseName'));
     if (name === '') throw new RowError('missing_value', 'exerciseName');
 
     const notes = readText(row.cells, 'notes');

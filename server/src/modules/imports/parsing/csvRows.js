@@ -1,27 +1,31 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { HttpError } from '../../../http/HttpError.js';
 
-const CHUNK_LENGTH = 16 * 1024;
+const CHUNK_LENGTH = 8 * 1024;
 
-/** Returns the UTF-8 text of `fileBytes`, without a byte order mark. */
 export function decodeFile(fileBytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(fileBytes);
-  } catch {
-    throw new HttpError(422, 'invalid_encoding', 'file must be CSV text in UTF-8');
-  }
+  if (isUtf8(fileBytes)) return fileBytes.toString();
+  throw new HttpError(422, 'invalid_encoding', 'file must be CSV text in UTF-8');
 }
 
-/** Yields `text` in chunks with LF line endings, letting other requests run before each. */
+/**
+ * Yields `text` in chunks, letting other requests run before each. A chunk has LF line endings,
+ * composed accents and no NUL, which PostgreSQL cannot store.
+ */
 async function* generateChunks(text) {
   let startOffset = 0;
   while (startOffset < text.length) {
     await yieldToEventLoop();
     let endOffset = startOffset + CHUNK_LENGTH;
     if (text[endOffset] === '\n') endOffset += 1; // Keeps a CRLF in one chunk.
-    yield text.slice(startOffset, endOffset).replace(/\r\n?/g, '\n');
+    yield text
+      .slice(startOffset, endOffset)
+      .replace(/\r\n?/g, '\n')
+      .replaceAll('\0', '')
+      .normalize();
     startOffset = endOffset;
   }
 }

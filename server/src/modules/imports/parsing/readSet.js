@@ -17,7 +17,7 @@ const SET_NUMBER_PATTERN = /^[\d.,]*$/;
  * `adjustments` names each way in which the stored set differs from the file's.
  */
 export function readSet(cells, { readText, readNumber, readQuantity }, { markerField, setTypes }) {
-  const marker = readText(cells, markerField).normalize().toLowerCase();
+  const marker = readText(cells, markerField).normalize('NFKC').toLowerCase();
   const type = SET_NUMBER_PATTERN.test(marker) ? 'working' : setTypes.get(marker);
   const reps = readNumber(cells, 'reps', { max: MAX_FILE_REPS, isInteger: true }) ?? 0;
   const weightKg = readQuantity(cells, 'weight', MAX_WEIGHT_KG);
