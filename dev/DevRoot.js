@@ -7,24 +7,34 @@ import { DevPanel } from './panel/DevPanel';
 const MAX_PHONE_WIDTH = 430;
 const PANEL_WIDTH = 340;
 
+const hasPanelHash = () => globalThis.location?.hash === '#dev';
+
+function subscribeToPanelRequests(onRequest) {
+  if (Platform.OS !== 'web') {
+    require('expo-dev-client').registerDevMenuItems([
+      { name: 'Tercet dev panel', callback: onRequest },
+    ]);
+    return undefined;
+  }
+
+  const handleHashChange = () => hasPanelHash() && onRequest();
+  globalThis.addEventListener('hashchange', handleHashChange);
+  return () => globalThis.removeEventListener('hashchange', handleHashChange);
+}
+
 /**
  * Renders the dev panel beside the app in a wide window. In a narrow one the panel opens from the
  * Expo dev menu on a phone, and from the address `/#dev` in a browser.
  */
 export function DevRoot({ services }) {
   const isWide = useWindowDimensions().width >= MAX_PHONE_WIDTH + PANEL_WIDTH;
-  const [isPanelOpen, setIsPanelOpen] = useState(globalThis.location?.hash === '#dev');
+  const [isPanelOpen, setIsPanelOpen] = useState(hasPanelHash);
   const [launchCount, setLaunchCount] = useState(0);
 
-  useEffect(() => {
-    if (Platform.OS !== 'web') {
-      require('expo-dev-client').registerDevMenuItems([
-        { name: 'Tercet dev panel', callback: () => setIsPanelOpen(true) },
-      ]);
-    }
-  }, []);
+  useEffect(() => subscribeToPanelRequests(() => setIsPanelOpen(true)), []);
 
   function restartApp() {
+    if (hasPanelHash()) globalThis.location.hash = '';
     setIsPanelOpen(false);
     setLaunchCount(launchCount + 1);
   }
