@@ -3,6 +3,7 @@ import { buildClient, buildMessage, LINK_ID } from '../../../../test/coachingFac
 import { USER_ID } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { CoachBanner } from '../components/CoachBanner';
 import { ClientListScreen } from './ClientListScreen';
 import { CoachCheckInScreen } from './CoachCheckInScreen';
 import { CoachInboxScreen } from './CoachInboxScreen';
@@ -132,4 +133,19 @@ describe('a pending invite', () => {
 
     expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
   });
+});
+
+test("Today's banner counts the unread messages of a coach's clients", async () => {
+  const clients = [
+    buildClient({ unreadCount: 2 }),
+    buildClient({ linkId: 'other', unreadCount: 1 }),
+  ];
+
+  await renderClientScreen(CoachBanner, {
+    coaches: [],
+    localValues: { account: { userId: USER_ID, role: 'coach' } },
+    http: { 'GET /coach-links': createListHandler(clients) },
+  });
+
+  expect(await screen.findByText('3 new messages')).toBeOnTheScreen();
 });

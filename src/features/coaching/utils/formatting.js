@@ -21,9 +21,10 @@ export function getInitials(name) {
 }
 
 export function formatWeekAdherence({ doneCount, plannedCount }) {
-  const countText = plannedCount
-    ? `${doneCount} of ${plannedCount}`
-    : formatCount(doneCount, 'workout');
+  const countText =
+    plannedCount > 0 && doneCount <= plannedCount
+      ? `${doneCount} of ${plannedCount}`
+      : formatCount(doneCount, 'workout');
   return `${countText} this week`;
 }
 

@@ -1,4 +1,4 @@
-import { formatExpiry, getInitials } from './formatting';
+import { formatExpiry, formatWeekAdherence, getInitials } from './formatting';
 
 test.each([
   ['Maya', 'M'],
@@ -14,4 +14,12 @@ test.each([
   ['2027-01-08T10:00:00Z', null],
 ])('an expiry at %s reads %j', (expiresAt, expected) => {
   expect(formatExpiry(expiresAt, Date.parse('2027-01-08T10:00:00Z'))).toBe(expected);
+});
+
+test.each([
+  [2, 4, '2 of 4 this week'],
+  [5, 1, '5 workouts this week'],
+  [0, null, '0 workouts this week'],
+])('%i sessions of %s planned read as "%s"', (doneCount, plannedCount, expectedText) => {
+  expect(formatWeekAdherence({ doneCount, plannedCount })).toBe(expectedText);
 });
