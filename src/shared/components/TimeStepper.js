@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import moment from 'moment';
 import { StyleSheet } from 'react-native';
+import { formatTimeOfDay } from '../formatTimeOfDay';
 import { spacing } from '../theme';
 import { Row } from './layout';
 import { RepeatButton } from './RepeatButton';
@@ -25,7 +26,7 @@ export function TimeStepper({ label, time, onChange }) {
         onStep={() => addMinutes(-STEP_MINUTES)}
       />
       <Text variant="numberSmall" aria-live="polite">
-        {time}
+        {formatTimeOfDay(moment.utc(time, TIME_FORMAT))}
       </Text>
       <RepeatButton label={`${label} later`} icon={Plus} onStep={() => addMinutes(STEP_MINUTES)} />
     </Row>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import moment from 'moment';
 import { Button, Card, Notice, Row, Stack, Text } from '../../../shared/components';
+import { formatTimeOfDay } from '../../../shared/formatTimeOfDay';
 import { colors } from '../../../shared/theme';
 import { formatDay } from '../../../shared/utils/days';
 import { useUnits } from '../../profile';
@@ -23,7 +23,7 @@ function SessionHeading({ session }) {
       </Text>
       <Row gap="sm" canWrap>
         <Text>
-          {formatDay(session.date, 'ddd D MMM YYYY')} at {moment(session.startedAt).format('HH:mm')}
+          {formatDay(session.date, 'ddd D MMM YYYY')} at {formatTimeOfDay(session.startedAt)}
         </Text>
         <SessionBadges session={session} />
       </Row>

@@ -1,6 +1,6 @@
 import { Chat, darkTheme } from '@flyerhq/react-native-chat-ui';
-import moment from 'moment';
 import { StyleSheet } from 'react-native';
+import { formatTimeOfDay } from '../../formatTimeOfDay';
 import { useToday } from '../../hooks/useToday';
 import { colors, spacing, textStyles } from '../../theme';
 import { formatRelativeDay, getLocalDay } from '../../utils/days';
@@ -48,7 +48,7 @@ export function MessageList({
   const today = useToday();
 
   function formatDateHeader(timeMs) {
-    return `${formatRelativeDay(getLocalDay(timeMs), today)} · ${moment(timeMs).format('HH:mm')}`;
+    return `${formatRelativeDay(getLocalDay(timeMs), today)} · ${formatTimeOfDay(timeMs)}`;
   }
 
   function renderBubble({ message: { metadata: message }, nextMessageInGroup }) {

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { ConfirmSheet } from '../../../../shared/components';
+import { formatTimeOfDay } from '../../../../shared/formatTimeOfDay';
 import { useOnResume } from '../../../../shared/hooks/useOnResume';
 import { useEndWorkout } from '../../hooks/useEndWorkout';
 import { useWorkout, useWorkoutStore } from '../../hooks/useWorkoutStore';
@@ -25,7 +26,7 @@ export function IdleWorkoutSheet() {
     <ConfirmSheet
       title="Forgot to finish?"
       message={`Your last set was ${lastSetTime.from(openedAtMs)}. Finish at that time to keep the workout's length right.`}
-      confirmLabel={`Finish at ${lastSetTime.format('HH:mm')}`}
+      confirmLabel={`Finish at ${formatTimeOfDay(lastSetTime)}`}
       cancelLabel="Keep training"
       color={getWorkoutAccent(workout)}
       onConfirm={() => finishWorkout(lastSetTime.valueOf())}
