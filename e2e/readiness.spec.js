@@ -20,7 +20,7 @@ test("a second check-in edits the day's first", async ({ phone }) => {
   await phone.press('Mood: Great', 'radio');
   await phone.press('Save check-in');
 
-  await expect(phone.getText('Your energy is good and your mood is good.')).toBeVisible();
+  await expect(phone.getText("Your energy is good and you're in good spirits.")).toBeVisible();
 });
 
 test('sleep and HRV are prefilled from the health store', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { useWindowDimensions } from 'react-native';
 import { Card, ProgressBar, Row, Stack, Text } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
@@ -18,7 +19,7 @@ export function MuscleSetsCard({ items, color = colors.red, maxMuscleCount = 5 }
     <Card>
       <Row>
         <MuscleMap
-          primaryMuscles={items.flatMap(({ exercise }) => exercise?.primaryMuscles ?? [])}
+          primaryMuscles={uniq(items.flatMap(({ exercise }) => exercise?.primaryMuscles ?? []))}
           secondaryMuscles={muscleSets.map(({ muscle }) => muscle)}
           color={color}
           height={width * MAP_WIDTH_FRACTION}

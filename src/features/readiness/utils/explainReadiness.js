@@ -9,7 +9,7 @@ const CAUSE_CLAUSES = {
   energy: { positive: 'your energy is good', negative: 'your energy is low' },
   soreness: { positive: 'your muscles feel fresh', negative: 'you feel sore' },
   stress: { positive: 'stress is low', negative: 'stress is high' },
-  mood: { positive: 'your mood is good', negative: 'your mood is low' },
+  mood: { positive: "you're in good spirits", negative: 'you feel down' },
   hrv: { positive: 'your HRV is up', negative: 'your HRV is below usual' },
 };
 
