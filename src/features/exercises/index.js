@@ -3,5 +3,4 @@ export { MuscleMap } from './components/MuscleMap';
 export { MuscleSetsCard } from './components/MuscleSetsCard';
 export { useExercises } from './hooks/useExercises';
 export { formatMuscles, MUSCLE_LABELS } from './utils/labels';
-export { ScreenOverlay } from './components/ScreenOverlay';
 export { CatalogDownloadState } from './components/CatalogDownloadState';

@@ -17,7 +17,7 @@ export { describePersonalRecord } from './utils/describePersonalRecord';
 export { canEstimateOneRepMax, estimateOneRepMax } from './utils/estimateOneRepMax';
 export {
   formatFormCheck,
-  formatSessionDuration,
+  formatSessionTotals,
   formatSet,
   getDistanceUnit,
   getExerciseUnits,

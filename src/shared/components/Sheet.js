@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
@@ -11,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
+import { useSheetKeyboard } from './useSheetKeyboard';
 
 const FADE_DURATION_MS = 150;
 
@@ -28,7 +28,8 @@ function SheetBackground({ style }) {
  */
 export function Sheet({ title, label, labelColor, hasUnsavedInput = false, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const topInset = insets.top + spacing.xl;
+  const { keyboardHeight, scrollRef, contentRef } = useSheetKeyboard(topInset);
   useSheetRegistration();
   useHardwareBack(onClose);
 
@@ -52,15 +53,17 @@ export function Sheet({ title, label, labelColor, hasUnsavedInput = false, onClo
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
-          topInset={insets.top + spacing.xl}
+          topInset={topInset}
           enablePanDownToClose={!hasUnsavedInput}
           activeOffsetY={[-10, 10]}
           handleComponent={SheetHandle}
           backgroundComponent={SheetBackground}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
             <Stack
+              ref={contentRef}
+              collapsable={false}
               style={[
                 styles.content,
                 { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },

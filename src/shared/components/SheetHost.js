@@ -1,6 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { hideToast } from './Toast';
 
 const SetSheetCountContext = createContext(null);
@@ -24,6 +24,8 @@ export function useSheetRegistration() {
   useEffect(() => {
     // A toast's Undo would otherwise lie over the sheet's primary button.
     hideToast();
+    // A field beneath must not keep receiving keystrokes. A field inside the portal mounts later.
+    Keyboard.dismiss();
     setSheetCount((count) => count + 1);
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);

@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { colors, fonts, radius, spacing } from '../theme';
 import { parseDecimal, roundTo } from '../utils/numbers';
+import { FieldError } from './FieldError';
 import { Row, Stack } from './layout';
 import { RepeatButton } from './RepeatButton';
 import { Text } from './Text';
@@ -78,11 +79,7 @@ export function Stepper({
           onStep={() => addStep(1)}
         />
       </Row>
-      {Boolean(errorMessage) && (
-        <Text variant="caption" role="alert" color={colors.red} align="center">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} align="center" />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, fonts, MAX_FONT_SCALE, radius, spacing } from '../theme';
+import { FieldError } from './FieldError';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
@@ -67,11 +68,7 @@ export function TextField({
         {Boolean(unit) && <Text>{unit}</Text>}
         {accessory}
       </Row>
-      {Boolean(errorMessage) && (
-        <Text variant="caption" role="alert" color={colors.red}>
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} />
       {!errorMessage && Boolean(hint) && <Text variant="caption">{hint}</Text>}
     </Stack>
   );

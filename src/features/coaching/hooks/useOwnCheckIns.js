@@ -5,8 +5,8 @@ const CHECK_IN_INTERVAL_DAYS = 7;
 
 /** Queries the weekly check-ins that the user has sent on the link since the day `from`. */
 export function useOwnCheckIns(linkId, from) {
-  const select = (checkIns) => checkIns.filter((checkIn) => checkIn.linkId === linkId);
-  return useRecords('coachCheckIns', { from }, { select });
+  const selectLinkCheckIns = (checkIns) => checkIns.filter((checkIn) => checkIn.linkId === linkId);
+  return useRecords('coachCheckIns', { from }, { select: selectLinkCheckIns });
 }
 
 /** The first check-in is due at once, and each further one a week after the last. */

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { ChipSelect, SectionHeader, Stack, Text } from '../../../shared/components';
-import { colors } from '../../../shared/theme';
+import { ChipSelect, FieldError, SectionHeader, Stack } from '../../../shared/components';
 
 /** Chips bound to the form field `name`: a multiple choice if its value is an array. */
 export function ChipField({ control, name, label, options }) {
@@ -16,11 +15,7 @@ export function ChipField({ control, name, label, options }) {
         values={isMultiple ? field.value : [field.value]}
         onChange={(values) => field.onChange(isMultiple ? values : (values.at(-1) ?? field.value))}
       />
-      {fieldState.error && (
-        <Text variant="caption" role="alert" color={colors.red}>
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </Stack>
   );
 }

@@ -7,6 +7,7 @@ import {
   DetailHeader,
   FormField,
   Screen,
+  ScreenOverlay,
   showToast,
 } from '../../../shared/components';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
@@ -21,7 +22,6 @@ import {
 import { CATEGORY_LABELS, MUSCLE_LABELS, toOptions } from '../utils/labels';
 import { toExercise } from '../utils/mergeExercises';
 import { ChipField } from './ChipField';
-import { ScreenOverlay } from './ScreenOverlay';
 
 const CHIP_FIELDS = [
   { name: 'category', label: 'Category', options: toOptions(CATEGORY_LABELS) },

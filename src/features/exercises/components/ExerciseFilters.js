@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, Row, Sheet } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { EQUIPMENT_LABELS } from '../../profile';
@@ -17,11 +17,6 @@ const EQUIPMENT_FILTER_LABELS = {
 export const ExerciseFilters = memo(function ExerciseFilters({ filters, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasEquipmentFilter = filters.equipment !== 'any';
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
 
   function selectEquipment(equipment) {
     setIsSheetOpen(false);
@@ -44,7 +39,7 @@ export const ExerciseFilters = memo(function ExerciseFilters({ filters, onChange
           icon={SlidersHorizontal}
           label={hasEquipmentFilter ? EQUIPMENT_FILTER_LABELS[filters.equipment] : 'Equipment'}
           isSelected={hasEquipmentFilter}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
         {toOptions(CATEGORY_LABELS).map(({ value, label }) => (
           <Chip

@@ -2,11 +2,16 @@ import xorBy from 'lodash/xorBy';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Button, DetailHeader, IconButton, Screen } from '../../../shared/components';
+import {
+  Button,
+  DetailHeader,
+  IconButton,
+  Screen,
+  ScreenOverlay,
+} from '../../../shared/components';
 import { formatCount } from '../../../shared/utils/numbers';
 import { CustomExerciseEditor } from './CustomExerciseEditor';
 import { ExerciseBrowser } from './ExerciseBrowser';
-import { ScreenOverlay } from './ScreenOverlay';
 
 /**
  * A full-screen picker, open for as long as it is mounted. `onSelect` receives an array in the

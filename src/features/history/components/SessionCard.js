@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Text } from '../../../shared/components';
 import { colors, radius, spacing } from '../../../shared/theme';
 import { formatDay } from '../../../shared/utils/days';
-import { formatCount } from '../../../shared/utils/numbers';
-import { formatQuantity } from '../../../shared/utils/units';
-import { formatSessionDuration, useSession } from '../../sessions';
+import { formatSessionTotals, useSession } from '../../sessions';
 import { SessionBadges } from './SessionBadges';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -26,12 +24,7 @@ function ExerciseNames({ session, exercisesById }) {
 
 export function SessionCard({ session, exercisesById, units }) {
   const navigation = useNavigation();
-  const { id: sessionId, date, title, setCount, volumeKg } = session;
-  const metrics = [
-    formatSessionDuration(session),
-    formatCount(setCount, 'set'),
-    volumeKg > 0 && formatQuantity(volumeKg, units.weightUnit, 0),
-  ];
+  const { id: sessionId, date, title } = session;
 
   return (
     <Card
@@ -52,7 +45,7 @@ export function SessionCard({ session, exercisesById, units }) {
           <SessionBadges session={session} />
         </Row>
         <ExerciseNames session={session} exercisesById={exercisesById} />
-        <Text variant="metric">{metrics.filter(Boolean).join(' · ')}</Text>
+        <Text variant="metric">{formatSessionTotals(session, units)}</Text>
       </Stack>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useApi } from '../../../api';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useRecordQuery } from '../../../storage';
 import { buildSearchSections, listLocalResults } from '../utils/searchSections';
@@ -29,13 +30,7 @@ function useLocalResults() {
 function useServerSearch(query) {
   const api = useApi();
   const canSearch = useIsOnline() && query.length >= MIN_SERVER_QUERY_LENGTH;
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-
-  useEffect(() => {
-    if (query === debouncedQuery) return undefined;
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query, debouncedQuery]);
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
 
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['foodSearch', query],

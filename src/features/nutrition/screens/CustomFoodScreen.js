@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import {
   Button,
   DetailHeader,
@@ -49,7 +48,6 @@ export function CustomFoodScreen({ navigation, route }) {
   const { isSaved, saveAndLeave } = useLeaveAfterSave((writeFood) => writeFood());
 
   async function createFood(values) {
-    Keyboard.dismiss();
     const savedFood = await saveRecord('customFoods', values);
     if (savedFood) setDraft(createFoodDraft(savedFood, 'manual'));
   }

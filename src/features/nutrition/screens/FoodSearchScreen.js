@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   DetailHeader,
@@ -37,11 +37,6 @@ export function FoodSearchScreen({ navigation, route }) {
   });
   const slotMeals = dayMeals.filter(({ slot }) => slot === destination.slot);
 
-  function selectResult(result) {
-    Keyboard.dismiss();
-    setSelectedResult(result);
-  }
-
   function openFoodForm(food) {
     setSelectedResult(null);
     navigation.navigate('CustomFood', { destination, food });
@@ -76,7 +71,7 @@ export function FoodSearchScreen({ navigation, route }) {
         query={query}
         sections={search.sections ?? []}
         loggedMeals={slotMeals}
-        onSelect={selectResult}
+        onSelect={setSelectedResult}
         onAdd={(draft) => addMeals([{ ...draft, ...destination }])}
         footer={
           <SearchFooter

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FormField, OptionList, Row, Stack, Text } from '../../../shared/components';
-import { colors } from '../../../shared/theme';
+import { FieldError, FormField, OptionList, Row, Stack } from '../../../shared/components';
 import {
   ACTIVITY_OPTIONS,
   EXPERIENCE_OPTIONS,
@@ -33,11 +32,7 @@ function ChoiceField({ control, name }) {
 
   return (
     <Stack gap="sm">
-      {fieldState.error && (
-        <Text variant="caption" role="alert" color={colors.red}>
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <OptionList {...CHOICES[name]} value={value} onChange={selectValue} />
     </Stack>
   );

@@ -1,7 +1,14 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
-import { DetailHeader, Notice, Screen, showToast, Stack } from '../../../shared/components';
-import { ExercisePicker, ScreenOverlay } from '../../exercises';
+import {
+  DetailHeader,
+  Notice,
+  Screen,
+  ScreenOverlay,
+  showToast,
+  Stack,
+} from '../../../shared/components';
+import { ExercisePicker } from '../../exercises';
 import { formatWeekLabel, ProgramDayOverview } from '../../programs';
 
 /** One `day` of an unsaved design. It calls `onSwap(dayNumber, previousExercise, nextExercise)`. */

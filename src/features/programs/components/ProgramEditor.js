@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   Button,
   DetailHeader,
@@ -9,6 +8,7 @@ import {
   showToast,
   TextField,
 } from '../../../shared/components';
+import { useLeaveAfterSave } from '../../../shared/hooks/useLeaveAfterSave';
 import { LIMITS } from '../../../shared/utils/limits';
 import { useProgramDraft } from '../hooks/useProgramDraft';
 import { finalizeDraft, findDraftError } from '../utils/programDraft';
@@ -34,37 +34,36 @@ export function ProgramEditor({
   onSave,
   children,
 }) {
-  const navigation = useNavigation();
   const { draft, isDirty, updateDraft, setDays } = useProgramDraft(program);
   const [selectedWeek, setSelectedWeek] = useState(initialWeek);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, saveAndLeave } = useLeaveAfterSave(saveProgram);
   const week = Math.min(selectedWeek, draft.weeks);
   const error = findDraftError(draft);
   const lockedWeeks = draft.days
     .filter(({ id }) => lockedDayIds.includes(id))
     .map((day) => day.week);
 
-  // Leaving waits for the render in which DiscardGuard is released.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  async function saveProgram(editedProgram) {
+    const result = await onSave(editedProgram);
+    if (result) showToast({ message: 'Program saved' });
+    return result;
+  }
 
-  async function saveDraft() {
+  async function submitDraft() {
     setHasSubmitted(true);
     if (error) {
       setSelectedWeek(error.week ?? week);
       showToast({ message: error.message, isError: true });
-    } else if (await onSave(finalizeDraft(draft, randomUUID))) {
-      showToast({ message: 'Program saved' });
-      setIsSaved(true);
+    } else {
+      await saveAndLeave(finalizeDraft(draft, randomUUID));
     }
   }
 
   return (
     <Screen
       header={<DetailHeader title={program ? 'Edit program' : 'New program'} />}
-      footer={<Button label={saveLabel} onPress={saveDraft} />}
+      footer={<Button label={saveLabel} onPress={submitDraft} />}
     >
       <TextField
         label="Program name"

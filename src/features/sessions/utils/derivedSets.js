@@ -16,13 +16,13 @@ function scaleWeightKg(weightKg, factor, loading) {
 }
 
 function halveAmounts(set) {
-  const halve = (amount) => amount && Math.ceil(amount / 2);
+  const halveAmount = (amount) => amount && Math.ceil(amount / 2);
   const { reps, durationSec, distanceM } = set;
   return {
     ...set,
-    reps: halve(reps),
-    durationSec: halve(durationSec),
-    distanceM: halve(distanceM),
+    reps: halveAmount(reps),
+    durationSec: halveAmount(durationSec),
+    distanceM: halveAmount(distanceM),
   };
 }
 

@@ -56,3 +56,14 @@ export function formatSessionDuration({ startedAt, endedAt }) {
   const durationMinutes = (Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE_MS;
   return formatHoursAndMinutes(Math.max(1, durationMinutes));
 }
+
+/** Returns "52m · 18 sets · 6,420 kg", without a duration or volume that the session lacks. */
+export function formatSessionTotals(session, { weightUnit }) {
+  const { setCount, volumeKg } = session;
+  const totals = [
+    formatSessionDuration(session),
+    formatCount(setCount, 'set'),
+    volumeKg > 0 && formatQuantity(volumeKg, weightUnit, 0),
+  ];
+  return totals.filter(Boolean).join(' · ');
+}

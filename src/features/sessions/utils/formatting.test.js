@@ -1,6 +1,7 @@
 import {
   ASSISTED_PULL_UP,
   BACK_SQUAT,
+  buildSession,
   buildSet,
   DUMBBELL_CURL,
   PLANK,
@@ -8,7 +9,7 @@ import {
   RUNNING,
 } from '../../../../test/trainingFactories';
 import { UNITS_BY_SYSTEM } from '../../../shared/utils/units';
-import { formatSet, getExerciseUnits } from './formatting';
+import { formatSessionTotals, formatSet, getExerciseUnits } from './formatting';
 
 test.each([
   ['102.5 kg × 5 @ 8', BACK_SQUAT, { weightKg: 102.5, rpe: 8 }],
@@ -25,4 +26,11 @@ test("formats a weight in the exercise's own unit", () => {
   const units = getExerciseUnits(UNITS_BY_SYSTEM.metric, { weightUnit: 'lb' });
 
   expect(formatSet(buildSet({ weightKg: 10.2058 }), DUMBBELL_CURL, units)).toBe('22.5 lb × 5');
+});
+
+test.each([
+  [{ setCount: 18, volumeKg: 6420 }, '1h · 18 sets · 6,420 kg'],
+  [{ setCount: 1, volumeKg: 0, endedAt: null }, '1 set'],
+])('formats the session totals %j as "%s"', (fields, expectedText) => {
+  expect(formatSessionTotals(buildSession(fields), UNITS_BY_SYSTEM.metric)).toBe(expectedText);
 });

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TextField } from '../../../shared/components';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { cleanText } from '../../../shared/utils/fieldSchemas';
 import { LIMITS } from '../../../shared/utils/limits';
 import { useRecordWriter } from '../../../storage';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 const SAVE_DELAY_MS = 600;
 

@@ -1,4 +1,4 @@
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { buildCheckIn } from '../../../../test/readinessFactories';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
@@ -247,3 +248,13 @@ test.each(['RepeatSession', 'WorkoutSummary'])(
     expect(await screen.findByText('This workout was deleted')).toBeOnTheScreen();
   },
 );
+
+test('closes the keyboard when a sheet opens above the set card', async () => {
+  await renderStartScreen();
+  await pressWhenEnabled('Start workout');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Exercise options');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});

@@ -1,9 +1,8 @@
 import { sortBy } from 'lodash-es';
 import moment from 'moment-timezone';
+import { BACKDATING_MARGIN_DAYS } from '../../programs/backdatingMargin.js';
 
 const MAX_SESSION_COUNT = 8;
-// A session's date can be edited to a day before its program was created.
-const BACKDATING_MARGIN_DAYS = 14;
 
 // The index set_entries_heaviest makes this one lookup an exercise, however long the history is.
 const HEAVIEST_SETS_SQL = `

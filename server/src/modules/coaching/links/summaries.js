@@ -1,6 +1,6 @@
+import { BACKDATING_MARGIN_DAYS } from '../../programs/backdatingMargin.js';
+
 const RECENT_DAY_COUNT = 14;
-// A session's date can be edited to a day before its program was created.
-const BACKDATING_MARGIN_DAYS = 14;
 
 const PROGRAM_SUMMARY_SQL = `
   select json_build_object(

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { SegmentedControl, Stack, Text } from '../../../../shared/components';
-import { colors } from '../../../../shared/theme';
+import { FieldError, SegmentedControl, Stack, Text } from '../../../../shared/components';
 import { ADHERENCE_LABELS } from '../../utils/formatting';
 
 const OPTIONS = ADHERENCE_LABELS.map((_label, index) => ({
@@ -26,9 +25,7 @@ export function AdherenceField({ control }) {
         onChange={field.onChange}
       />
       {error ? (
-        <Text variant="caption" role="alert" color={colors.red}>
-          {error.message}
-        </Text>
+        <FieldError message={error.message} />
       ) : (
         <Text variant="caption" aria-live="polite">
           {field.value

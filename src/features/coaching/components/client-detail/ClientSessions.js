@@ -4,9 +4,8 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { Badge, Card, EmptyState, Row, Stack, Text } from '../../../../shared/components';
 import { colors } from '../../../../shared/theme';
 import { formatRelativeDay } from '../../../../shared/utils/days';
-import { formatCount } from '../../../../shared/utils/numbers';
-import { formatQuantity } from '../../../../shared/utils/units';
 import { useUnits } from '../../../profile';
+import { formatSessionTotals } from '../../../sessions';
 import { useLinkItems } from '../../hooks/useLinkData';
 import { QueryFallback } from '../QueryFallback';
 import { NextPageButton } from './NextPageButton';
@@ -21,13 +20,8 @@ function listBadges({ status, isReducedLoad, hasFormCheck, hasFeedback }) {
 }
 
 function SessionSummaryCard({ session, today, onPress }) {
-  const { weightUnit } = useUnits();
+  const units = useUnits();
   const badges = listBadges(session);
-  const metrics = [
-    formatRelativeDay(session.date, today),
-    formatCount(session.setCount, 'set'),
-    session.volumeKg > 0 && formatQuantity(session.volumeKg, weightUnit, 0),
-  ];
 
   return (
     <Card onPress={onPress}>
@@ -38,7 +32,9 @@ function SessionSummaryCard({ session, today, onPress }) {
           </Text>
           <ChevronRight size={20} color={colors.textTertiary} />
         </Row>
-        <Text variant="metric">{metrics.filter(Boolean).join(' · ')}</Text>
+        <Text variant="metric">
+          {formatRelativeDay(session.date, today)} · {formatSessionTotals(session, units)}
+        </Text>
         {badges.length > 0 && (
           <Row gap="xs" canWrap>
             {badges.map((badge) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   FormField,
   ListCard,
@@ -23,11 +23,6 @@ function ChoiceRow({ control, name, label, options }) {
   const { value, onChange } = useController({ control, name }).field;
   const [isOpen, setIsOpen] = useState(false);
 
-  function openOptions() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectValue(selectedValue) {
     onChange(selectedValue);
     setIsOpen(false);
@@ -38,7 +33,7 @@ function ChoiceRow({ control, name, label, options }) {
       <ListRow
         title={label}
         subtitle={options.find((option) => option.value === value).label}
-        onPress={openOptions}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>

@@ -2,8 +2,14 @@ import clamp from 'lodash/clamp';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button, Row, SegmentedControl, Sheet, Text } from '../../../../shared/components';
-import { RepeatButton } from '../../../../shared/components/RepeatButton';
+import {
+  Button,
+  RepeatButton,
+  Row,
+  SegmentedControl,
+  Sheet,
+  Text,
+} from '../../../../shared/components';
 import { formatClock } from '../../../../shared/utils/durations';
 import { LIMITS } from '../../../../shared/utils/limits';
 import { getLoading, useExerciseSetting } from '../../../sessions';

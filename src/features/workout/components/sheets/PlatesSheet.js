@@ -1,8 +1,14 @@
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, ChipSelect, FormField, Sheet, Text } from '../../../../shared/components';
+import {
+  Button,
+  ChipSelect,
+  FieldError,
+  FormField,
+  Sheet,
+  Text,
+} from '../../../../shared/components';
 import { useSchemaForm } from '../../../../shared/hooks/useSchemaForm';
-import { colors } from '../../../../shared/theme';
 import { createNumberSchema } from '../../../../shared/utils/fieldSchemas';
 import { useExerciseSetting } from '../../../sessions';
 import { usePlatesByUnit } from '../../hooks/useWorkoutContext';
@@ -53,11 +59,7 @@ export function PlatesSheet({ resolvedItem: { exercise, loading }, onClose }) {
           />
         )}
       />
-      {formState.errors.plates && (
-        <Text variant="caption" role="alert" color={colors.red}>
-          {formState.errors.plates.message}
-        </Text>
-      )}
+      <FieldError message={formState.errors.plates?.message} />
       <Button label="Save" onPress={handleSubmit(savePlates)} />
     </Sheet>
   );

@@ -1,9 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSheetRegistration } from '../../../shared/components/SheetHost';
-import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useSheetRegistration } from './SheetHost';
 
 const FADE_DURATION_MS = 150;
 
@@ -11,10 +10,6 @@ const FADE_DURATION_MS = 150;
 export function ScreenOverlay({ label, onClose, children }) {
   useSheetRegistration();
   useHardwareBack(onClose);
-  // A field beneath the overlay must not keep receiving keystrokes.
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <Portal>
