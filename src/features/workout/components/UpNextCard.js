@@ -9,7 +9,7 @@ import { formatSet } from '../../sessions';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useWorkoutStore } from '../hooks/useWorkoutStore';
 import { formatSetPosition } from '../utils/labels';
-import { buildCompletion } from '../utils/resolveItem';
+import { buildCompletion, isEmptySet } from '../utils/resolveItem';
 import { isPending } from '../utils/selectors';
 import { completeSet, selectSet } from '../utils/setTransitions';
 
@@ -53,7 +53,7 @@ function UpNextContent({ resolvedSet, accent, isCompact }) {
           </View>
         )}
       </Touchable>
-      {isPending(set) && isValid && (
+      {isPending(set) && isValid && !isEmptySet(resolvedSet) && (
         <IconButton
           icon={Check}
           label="Log next set"

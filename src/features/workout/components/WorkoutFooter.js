@@ -1,11 +1,19 @@
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button, playHaptic, ProgressBar, Row, Text, Touchable } from '../../../shared/components';
+import {
+  Button,
+  playHaptic,
+  ProgressBar,
+  Row,
+  showToast,
+  Text,
+  Touchable,
+} from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useWorkoutLayout } from '../hooks/useWorkoutLayout';
 import { useWorkout, useWorkoutStore } from '../hooks/useWorkoutStore';
 import { getWorkoutAccent } from '../utils/labels';
-import { buildCompletion, resolveSet } from '../utils/resolveItem';
+import { buildCompletion, isEmptySet, resolveSet } from '../utils/resolveItem';
 import { getLastSetTimeMs, getPrimaryAction, getProgress } from '../utils/selectors';
 import { completeSet, correctSet, selectDueSet } from '../utils/setTransitions';
 import { clearTimer, expandTimer, stopCountdown } from '../utils/timerTransitions';
@@ -53,8 +61,13 @@ export function WorkoutFooter({ context, onOpenSheet, onFinish }) {
   function submitSet(transition) {
     Keyboard.dismiss();
     const resolvedSet = resolveSet(workout, workout.currentSetId, context);
-    if (resolvedSet.isValid) applyTransition(transition, buildCompletion(resolvedSet), Date.now());
-    else playHaptic('warning');
+    if (!resolvedSet.isValid) {
+      playHaptic('warning');
+    } else if (isEmptySet(resolvedSet)) {
+      showToast({ message: 'Enter how far or how long you went', isError: true });
+    } else {
+      applyTransition(transition, buildCompletion(resolvedSet), Date.now());
+    }
   }
 
   const color = getWorkoutAccent(workout);

@@ -258,3 +258,12 @@ test('closes the keyboard when a sheet opens above the set card', async () => {
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
+
+test('asks for a distance or a time instead of logging an empty run', async () => {
+  await renderStartScreen({ item: { exerciseId: 'running', repsTarget: null } });
+  await pressWhenEnabled('Start workout');
+
+  await pressWhenEnabled('Done');
+
+  expect(await screen.findByText('Enter how far or how long you went')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { DEFAULT_REST_SEC } from '../../../shared/utils/exerciseRules';
+import { DEFAULT_REST_SEC, isCountedInReps } from '../../../shared/utils/exerciseRules';
 import {
   calculateSetVolumeKg,
   EMPTY_EXERCISE_SUMMARY,
@@ -68,6 +68,11 @@ export function resolveSet(workout, setId, context) {
   if (!item) return null;
   const resolvedItem = resolveItem(item, workout.loadFactor, context);
   return { ...resolvedItem, ...resolvedItem.resolvedSets.find(({ set }) => set.id === setId) };
+}
+
+/** Whether a result of `resolveSet` lacks both time and distance. Zero reps are a failed attempt. */
+export function isEmptySet({ exercise, values }) {
+  return !isCountedInReps(exercise) && !values.durationSec && !values.distanceM;
 }
 
 /** Returns the argument of `completeSet` and `correctSet` for a result of `resolveSet`. */
