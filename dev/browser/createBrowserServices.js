@@ -5,10 +5,12 @@ import { createFakeNotifications, NOTIFICATION_CONTROLS } from '../fakes/createF
 import { createFakePermissions, PERMISSION_CONTROLS } from '../fakes/createFakePermissions';
 import { createBrowserPoseEstimator, POSE_CONTROLS } from '../pose/createBrowserPoseEstimator';
 import { browserFileStore } from './browserFileStore';
+import { ignoreSvgPropWarnings } from './ignoreSvgPropWarnings';
 
 const TOKENS_KEY = 'tokens';
 
 export function createBrowserServices({ apiUrl }) {
+  ignoreSvgPropWarnings();
   const valueStore = createStore('tercet', 'values');
   return {
     apiUrl,

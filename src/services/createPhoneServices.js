@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { billing } from './billing';
 import { createCrashReporter } from './createCrashReporter';
 import { fileStore } from './fileStore';
-import { healthStore } from './health/healthStore';
+import { healthConnectStore } from './health/healthConnectStore';
+import { healthKitStore } from './health/healthKitStore';
 import { notifications } from './notifications/notifications';
 import { permissions } from './permissions';
 import { poseEstimator } from './pose/poseEstimator';
@@ -21,7 +23,7 @@ export function createPhoneServices({ apiUrl }) {
     billing,
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     fileStore,
-    healthStore,
+    healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
     keyValueStore: AsyncStorage,
     notifications,
     permissions,

@@ -40,7 +40,9 @@ export const fileStore = {
       headers,
       signal,
     });
-    return { status, data: JSON.parse(body) };
+    // A proxy answers errors, such as its own size limit, with an HTML page.
+    const isProxyError = status >= 400 && !body.startsWith('{');
+    return { status, data: isProxyError ? null : JSON.parse(body) };
   },
 
   /** Resolves to `{ status, data }` for any HTTP status. On success, `data` is the file's URI. */

@@ -32,8 +32,10 @@ function limitCacheSize(cache) {
   );
   let totalLength = 0;
   const queries = newestFirst.filter((query) => {
-    totalLength += JSON.stringify(query).length;
-    return totalLength <= MAX_CACHE_LENGTH;
+    const nextLength = totalLength + JSON.stringify(query).length;
+    if (nextLength > MAX_CACHE_LENGTH) return false;
+    totalLength = nextLength;
+    return true;
   });
   return { ...cache, clientState: { mutations: [], queries } };
 }

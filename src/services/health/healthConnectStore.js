@@ -61,7 +61,7 @@ function toSleepSamples(session) {
   );
 }
 
-export const healthStore = {
+export const healthConnectStore = {
   source: 'health_connect',
   hrvMetric: 'rmssd',
   getStatus,

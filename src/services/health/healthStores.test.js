@@ -1,7 +1,7 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import * as HealthConnect from 'react-native-health-connect';
-import { healthStore as androidStore } from './healthStore.android';
-import { healthStore as iosStore } from './healthStore.ios';
+import { healthConnectStore } from './healthConnectStore';
+import { healthKitStore } from './healthKitStore';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
@@ -31,7 +31,7 @@ describe('HealthKit', () => {
       })),
     );
 
-    const { sleepSamples } = await iosStore.readSamples(INTERVAL);
+    const { sleepSamples } = await healthKitStore.readSamples(INTERVAL);
 
     expect(sleepSamples.map(({ isAsleep }) => isAsleep)).toEqual([
       false,
@@ -48,7 +48,7 @@ describe('HealthKit', () => {
       { quantity: 61.5, unit: 'ms', startDate: new Date(1000), endDate: new Date(61_000) },
     ]);
 
-    const { hrvSamples } = await iosStore.readSamples(INTERVAL);
+    const { hrvSamples } = await healthKitStore.readSamples(INTERVAL);
 
     expect(hrvSamples).toEqual([{ timeMs: 1000, hrvMs: 61.5 }]);
     expect(HealthKit.queryQuantitySamples).toHaveBeenLastCalledWith(
@@ -64,7 +64,7 @@ describe('HealthKit', () => {
   test('is not granted before the user has been asked on this phone', async () => {
     HealthKit.getRequestStatusForAuthorization.mockResolvedValueOnce(1);
 
-    expect(await iosStore.getStatus()).toBe('denied');
+    expect(await healthKitStore.getStatus()).toBe('denied');
   });
 });
 
@@ -80,7 +80,7 @@ describe('Health Connect', () => {
   ])('reports SDK status %i as %s', async (sdkStatus, expectedStatus) => {
     HealthConnect.getSdkStatus.mockResolvedValueOnce(sdkStatus);
 
-    expect(await androidStore.getStatus()).toBe(expectedStatus);
+    expect(await healthConnectStore.getStatus()).toBe(expectedStatus);
   });
 
   test('counts only the asleep stages as sleep', async () => {
@@ -88,7 +88,7 @@ describe('Health Connect', () => {
     const stages = [1, 2, 3, 4, 5, 6, 7].map((stage) => ({ ...RECORD_TIMES, stage }));
     HealthConnect.readRecords.mockResolvedValueOnce({ records: [{ ...RECORD_TIMES, stages }] });
 
-    const { sleepSamples } = await androidStore.readSamples(INTERVAL);
+    const { sleepSamples } = await healthConnectStore.readSamples(INTERVAL);
 
     expect(sleepSamples.map(({ isAsleep }) => isAsleep)).toEqual([
       false,
@@ -105,7 +105,7 @@ describe('Health Connect', () => {
     grantType('SleepSession');
     HealthConnect.readRecords.mockResolvedValueOnce({ records: [{ ...RECORD_TIMES, stages: [] }] });
 
-    const { sleepSamples } = await androidStore.readSamples(INTERVAL);
+    const { sleepSamples } = await healthConnectStore.readSamples(INTERVAL);
 
     expect(sleepSamples).toEqual([{ startMs: 0, endMs: 60_000, isAsleep: true }]);
   });
@@ -117,7 +117,7 @@ describe('Health Connect', () => {
       pageToken: pageToken ? '' : 'second-page',
     }));
 
-    const { hrvSamples } = await androidStore.readSamples(INTERVAL);
+    const { hrvSamples } = await healthConnectStore.readSamples(INTERVAL);
 
     expect(hrvSamples.map(({ hrvMs }) => hrvMs)).toEqual([40, 44]);
   });

@@ -22,7 +22,7 @@ async function getStatus() {
   return requestStatus === AuthorizationRequestStatus.unnecessary ? 'granted' : 'denied';
 }
 
-export const healthStore = {
+export const healthKitStore = {
   source: 'apple_health',
   hrvMetric: 'sdnn',
   getStatus,
