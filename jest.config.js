@@ -10,28 +10,36 @@ const UNTRANSPILED_PACKAGES = [
   '@kingstinct',
   'lucide',
 ];
+const BABEL_CONFIG_PATH = require.resolve('./test/babel.config');
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+// These directories do not depend on the platform, so their tests run once, without its preset.
+const PURE_TEST_PATTERN =
+  'src/(storage|sync|api|(features|services|shared)(/.*)?/utils)/.*test[.]js$';
 
 // A zone far from UTC exposes a calendar day that is converted through Date.
 process.env.TZ = 'Pacific/Auckland';
 
-// These directories do not depend on the platform, so their tests run once, without its preset.
-const PURE_TEST_PATTERN = 'src/(.*/)?(utils|storage|sync|api)/.*test[.]js$';
-
-const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/test'],
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [
-    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
-  ],
-};
+function createProject(displayName, babelOptions) {
+  const transformer = ['babel-jest', { ...babelOptions, configFile: BABEL_CONFIG_PATH }];
+  return {
+    displayName,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    transform: { [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
 
 function createPhoneProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [, babelOptions] = require(`${preset}/jest-preset`).transform[SCRIPT_PATTERN];
   return {
-    ...sharedOptions,
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
+    ...createProject(platform, babelOptions),
+    preset,
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: [PURE_TEST_PATTERN],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
@@ -42,12 +50,7 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: 2,
   projects: [
-    {
-      ...sharedOptions,
-      displayName: 'pure',
-      transform: { '\\.m?js$': 'babel-jest' },
-      testRegex: PURE_TEST_PATTERN,
-    },
+    { ...createProject('pure'), testRegex: PURE_TEST_PATTERN },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
