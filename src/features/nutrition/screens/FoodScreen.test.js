@@ -74,7 +74,7 @@ test('Undo removes the meals copied from the day before', async () => {
 });
 
 test('adds several foods without leaving search', async () => {
-  const items = [buildFood(), buildFood({ name: 'Muesli' })];
+  const items = [buildFood({ id: 'oats' }), buildFood({ id: 'muesli', name: 'Muesli' })];
   await renderFoodTab({ http: { 'GET /foods/common': () => ({ data: { items } }) } });
   await pressButton('Add to breakfast');
 
