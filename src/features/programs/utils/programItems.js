@@ -4,15 +4,17 @@ import { moveElement } from './moveElement';
 
 const DEFAULT_SET_COUNT = 3;
 
-function getDefaultTarget({ category, trackingType, movementPattern }) {
-  const isSteadyCardio = movementPattern === 'steady_cardio';
+const isSteadyCardio = ({ movementPattern }) => movementPattern === 'steady_cardio';
+
+function getDefaultTarget(exercise) {
+  const { category, trackingType, movementPattern } = exercise;
   if (trackingType === 'distance') {
     return movementPattern === 'interval_cardio'
       ? { sets: 6, repsTarget: '100m' }
       : { sets: 1, repsTarget: '2000m' };
   }
   if (trackingType !== 'duration') return { sets: DEFAULT_SET_COUNT, repsTarget: '8-12' };
-  if (isSteadyCardio) return { sets: 1, repsTarget: '20 min' };
+  if (isSteadyCardio(exercise)) return { sets: 1, repsTarget: '20 min' };
   return { sets: category === 'mobility' ? 1 : DEFAULT_SET_COUNT, repsTarget: '45s' };
 }
 
@@ -26,9 +28,11 @@ export function createItem(exercise) {
   };
 }
 
-/** Returns `item` for `nextExercise`. The targets stay when both exercises count reps. */
+/** Returns `item` for `nextExercise`. Targets in reps, and minutes of steady cardio, stay. */
 export function swapItemExercise(item, previousExercise, nextExercise) {
-  if (isCountedInReps(previousExercise) && isCountedInReps(nextExercise)) {
+  const exercises = [previousExercise, nextExercise];
+  const isTimedCardio = exercises.every(isSteadyCardio) && item.repsTarget.endsWith('min');
+  if (exercises.every(isCountedInReps) || isTimedCardio) {
     return { ...item, exerciseId: nextExercise.id };
   }
   return { ...createItem(nextExercise), ...pick(item, 'supersetGroup') };

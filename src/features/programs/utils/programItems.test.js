@@ -40,3 +40,11 @@ test('removing one of a pair ends the superset', () => {
 test('moving an item between a pair ends the superset', () => {
   expect(listGroups(moveItem(buildItems([1, 1, null]), 2, -1))).toEqual([null, null, null]);
 });
+
+test('keeps the minutes when one steady cardio exercise replaces another', () => {
+  const item = buildProgramItem({ exerciseId: 'walking', repsTarget: '25 min' });
+
+  const swappedItem = swapItemExercise(item, getExercise('walking'), getExercise('running'));
+
+  expect(swappedItem).toMatchObject({ exerciseId: 'running', repsTarget: '25 min' });
+});
