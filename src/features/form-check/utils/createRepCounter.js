@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { createSampler } from './createSampler';
 import { createStrokeDetector } from './createStrokeDetector';
 import { findCandidate } from './findCandidate';
-import { findFrameProblem, findStartProblem } from './framing';
+import { createEntryDetector, findFrameProblem, findStartProblem } from './framing';
 import { LIFTS } from './lifts';
 import { measureRep } from './measureRep';
 import { measurePose, mergeSides } from './poseMeasures';
@@ -33,6 +33,7 @@ export function createRepCounter(liftId) {
   const lift = LIFTS[liftId];
   if (!lift) throw new RangeError(`liftId must be a key of LIFTS, received ${liftId}`);
 
+  const isEntering = createEntryDetector();
   let segment = null;
   let reps = [];
   let lastCount = null;
@@ -64,7 +65,8 @@ export function createRepCounter(liftId) {
     if (segment && frame.timestampMs - segment.history.at(-1).timestampMs > MAX_GAP_MS)
       segment = null;
 
-    const measurement = frame.pose && measurePose(lift, frame.pose);
+    const pose = isEntering(frame) ? null : frame.pose;
+    const measurement = pose && measurePose(lift, pose);
     const findProblem = segment ? findFrameProblem : findStartProblem;
     const problem = findProblem(lift, frame, measurement);
     if (!problem) {

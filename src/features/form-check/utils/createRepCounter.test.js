@@ -161,6 +161,14 @@ describe('framing', () => {
     expect(countFrames('bench-press', frames).status).toBe('outOfPosition');
   });
 
+  test('waits for the tracking of a person who walks in to settle', () => {
+    const frames = buildSetFrames({ liftId: 'squat', durationMs: 2300 });
+
+    const { status } = countFrames('squat', overrideBetween(frames, 0, 2000, { pose: null }));
+
+    expect(status).toBe('outOfFrame');
+  });
+
   test('drops an interrupted rep and keeps the count', () => {
     const frames = overrideBetween(buildThreeReps('squat'), 3900, 4900, { pose: null });
 

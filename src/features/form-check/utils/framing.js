@@ -4,6 +4,8 @@ const REQUIRED_JOINTS = { leg: ['hip', 'knee'], arm: ['shoulder', 'elbow'] };
 const MIN_EDGE_DISTANCE = -0.05;
 const ENTRY_EDGE_DISTANCE = 0.18;
 const ENTRY_VISIBILITY = 0.6;
+const MIN_ABSENCE_MS = 1000;
+const ENTRY_DURATION_MS = 500;
 const MAX_TOP_START_PROGRESS = 0.55;
 
 /** Returns the frame heights from the limb to the nearest edge, which are negative outside it. */
@@ -29,4 +31,18 @@ export function findStartProblem(lift, frame, measurement) {
   const isNearEdge = measureEdgeDistance(lift, frame, measurement) < ENTRY_EDGE_DISTANCE;
   if (isNearEdge && visibility < ENTRY_VISIBILITY) return 'outOfFrame';
   return lift.startPosition === 'top' && progress > MAX_TOP_START_PROGRESS ? 'outOfPosition' : null;
+}
+
+/** Returns a function that takes every frame and tells whether the person has only just walked in. */
+export function createEntryDetector() {
+  let lastSeenMs = null;
+  let entryMs = -Infinity;
+  return function isEntering({ pose, timestampMs }) {
+    lastSeenMs ??= timestampMs;
+    if (pose) {
+      if (timestampMs - lastSeenMs >= MIN_ABSENCE_MS) entryMs = timestampMs;
+      lastSeenMs = timestampMs;
+    }
+    return timestampMs - entryMs < ENTRY_DURATION_MS;
+  };
 }

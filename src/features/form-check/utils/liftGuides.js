@@ -21,7 +21,7 @@ export const LIFT_GUIDES = {
   },
   deadlift: {
     ...STANDING_GUIDE,
-    standard: 'from mid-shin to standing tall',
+    standard: 'from below the knees to standing tall',
     startHint: 'Stand at the bar',
     equipment: ['weight'],
   },
