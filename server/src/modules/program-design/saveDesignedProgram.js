@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createNotFoundError } from '../../http/HttpError.js';
 import { programs } from '../programs/collections.js';
 import { fillDayDefaults } from '../programs/fillDayDefaults.js';
-import { findOwnerId, findRecord, saveRecords } from '../records/repository.js';
+import { findOwnerId, findRecord, saveRecord } from '../records/repository.js';
 import { lockUser } from '../users/repository.js';
 import { enforceAiProgramLimit } from './aiProgramLimit.js';
 
@@ -26,7 +26,7 @@ export function saveDesignedProgram(database, userId, { id = randomUUID(), days,
       createdAt,
       updatedAt: createdAt,
     };
-    const [program] = await saveRecords(transaction, programs, userId, [record]);
+    const program = await saveRecord(transaction, programs, userId, record);
     await programs.updateRelatedRecords(transaction, userId, program);
     return program;
   });

@@ -15,6 +15,9 @@ const UPSERT_VERSIONS_SQL = `
     where stored.updated_at < excluded.updated_at
   returning id, is_edit`;
 
+const INSERT_ROWS_SQL =
+  'insert into :table: select * from jsonb_populate_recordset(null:: :table:, :rows)';
+
 export function toRecord({ userId: _userId, ...record }) {
   return record;
 }
@@ -41,21 +44,31 @@ async function replaceVersions(transaction, collection, userId, versions) {
   return new Set(rows.map(({ id }) => id));
 }
 
-/**
- * Stores each of `records` whose `updatedAt` is later than the stored version's, and returns
- * those. This and `deleteRecords` are the only writers of a collection's table. An absent field is
- * stored as null.
- */
-export async function saveRecords(transaction, collection, userId, records) {
+async function insertLaterRecords(transaction, collection, userId, records, insertSql) {
   const acceptedIds = await replaceVersions(transaction, collection, userId, records);
   const acceptedRows = records
     .filter(({ id }) => acceptedIds.has(id))
     .map((record) => toSnakeCaseKeys({ ...record, userId }));
-  const { rows } = await transaction.raw(
-    'insert into :table: select * from jsonb_populate_recordset(null:: :table:, :rows) returning *',
-    { table: collection.name, rows: JSON.stringify(acceptedRows) },
-  );
-  return rows.map(toRecord);
+  const { rows } = await transaction.raw(insertSql, {
+    table: collection.name,
+    rows: JSON.stringify(acceptedRows),
+  });
+  return rows;
+}
+
+/**
+ * Stores each of `records` whose `updatedAt` is later than the stored version's. An absent field
+ * is stored as null. This module is the only writer of a collection's table.
+ */
+export async function saveRecords(transaction, collection, userId, records) {
+  await insertLaterRecords(transaction, collection, userId, records, INSERT_ROWS_SQL);
+}
+
+/** Like `saveRecords`. Returns the stored record, or undefined when a later version stands. */
+export async function saveRecord(transaction, collection, userId, record) {
+  const insertSql = `${INSERT_ROWS_SQL} returning *`;
+  const [row] = await insertLaterRecords(transaction, collection, userId, [record], insertSql);
+  return row && toRecord(row);
 }
 
 /** Leaves a tombstone for each `{ id, updatedAt }` that is later than the stored version. */

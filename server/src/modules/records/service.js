@@ -1,5 +1,5 @@
 import { createNotFoundError } from '../../http/HttpError.js';
-import { deleteRecords, findOwnerId, findRecord, saveRecords } from './repository.js';
+import { deleteRecords, findOwnerId, findRecord, saveRecord } from './repository.js';
 
 async function assertWritable(transaction, collection, userId, id) {
   if (collection.hasNaturalKey) return;
@@ -14,7 +14,7 @@ export function saveClientRecord(database, collection, userId, clientRecord) {
     const record =
       (await collection.prepareRecord?.(transaction, userId, clientRecord)) ?? clientRecord;
 
-    const [savedRecord] = await saveRecords(transaction, collection, userId, [record]);
+    const savedRecord = await saveRecord(transaction, collection, userId, record);
     if (!savedRecord) return findRecord(transaction, collection, userId, record.id);
 
     await collection.updateRelatedRecords?.(transaction, userId, savedRecord);

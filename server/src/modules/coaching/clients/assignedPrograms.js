@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../../http/HttpError.js';
 import { programs } from '../../programs/collections.js';
 import { fillDayDefaults } from '../../programs/fillDayDefaults.js';
 import { getNextTimestamp } from '../../records/getNextTimestamp.js';
-import { findRecord, saveRecords } from '../../records/repository.js';
+import { findRecord, saveRecord } from '../../records/repository.js';
 import { lockUser } from '../../users/repository.js';
 import { getDisplayName } from '../getDisplayName.js';
 import { copyCustomExercises } from './copyCustomExercises.js';
@@ -41,7 +41,7 @@ export function assignProgram(database, link, coach, programId) {
       userId: link.clientId,
       programId: copy.id,
     });
-    const [storedCopy] = await saveRecords(transaction, programs, link.clientId, [copy]);
+    const storedCopy = await saveRecord(transaction, programs, link.clientId, copy);
     await programs.updateRelatedRecords(transaction, link.clientId, storedCopy);
     return storedCopy;
   });
@@ -74,9 +74,7 @@ export function editAssignedProgram(database, link, programId, edit) {
       updatedAt: max([new Date().toISOString(), getNextTimestamp(program.updatedAt)]),
     };
 
-    const [storedProgram] = await saveRecords(transaction, programs, link.clientId, [
-      editedProgram,
-    ]);
+    const storedProgram = await saveRecord(transaction, programs, link.clientId, editedProgram);
     return storedProgram;
   });
 }
