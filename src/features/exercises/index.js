@@ -2,5 +2,5 @@ export { ExercisePicker } from './components/ExercisePicker';
 export { MuscleMap } from './components/MuscleMap';
 export { MuscleSetsCard } from './components/MuscleSetsCard';
 export { useExercises } from './hooks/useExercises';
-export { formatMuscles, MUSCLE_LABELS } from './utils/labels';
+export { formatMuscles } from './utils/labels';
 export { CatalogDownloadState } from './components/CatalogDownloadState';

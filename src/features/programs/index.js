@@ -9,11 +9,7 @@ export { WeekCountField } from './components/WeekCountField';
 export { WeekPager } from './components/WeekPager';
 export { useExercisesById } from './hooks/useExercisesById';
 export { useProgramActions } from './hooks/useProgramActions';
-export {
-  useActiveProgram,
-  useActiveProgramProgress,
-  useProgramProgress,
-} from './hooks/usePrograms';
+export { useActiveProgramProgress, useProgramProgress } from './hooks/usePrograms';
 export { useWeekSessions } from './hooks/useWeekSessions';
 export { estimateDurationMinutes } from './utils/estimateDurationMinutes';
 export { formatSchedule, formatWeekLabel } from './utils/formatting';

@@ -27,7 +27,7 @@ export function toDayNumber(day) {
   return Date.parse(day) / DAY_MS;
 }
 
-export function fromDayNumber(dayNumber) {
+function fromDayNumber(dayNumber) {
   return new Date(dayNumber * DAY_MS).toISOString().slice(0, DAY_FORMAT.length);
 }
 

@@ -1,9 +1,6 @@
 import { calculateMinKcal } from '../../../../test/serverRules';
 import { calculateTargets } from '../../nutrition';
 
-// The feature's index also exports components, which need React Native.
-jest.mock('../../nutrition', () => jest.requireActual('../../nutrition/utils/calculateTargets'));
-
 const ATHLETE = {
   sex: 'female',
   ageYears: 30,

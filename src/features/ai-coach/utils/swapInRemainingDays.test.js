@@ -2,9 +2,6 @@ import { buildProgramDay, buildProgramItem } from '../../../../test/programFacto
 import { readExerciseCatalog } from '../../../../test/readExerciseCatalog';
 import { swapInRemainingDays } from './swapInRemainingDays';
 
-// The feature's index also exports components, which need React Native.
-jest.mock('../../programs', () => jest.requireActual('../../programs/utils/swapDayExercise'));
-
 const catalog = readExerciseCatalog();
 const findExercise = (exerciseId) => catalog.find(({ id }) => id === exerciseId);
 

@@ -1,6 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { Card, Notice, Row, Stack, Text } from '../../../shared/components';
-import { formatTakenAt } from '../utils/comparison';
+import { formatTakenAt } from '../formatTakenAt';
 import { ScoreCard } from './ScoreCard';
 
 export function ResultDetails({ questionnaire, assessment, assessments, today }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Card, Chip, Divider, ProgressBar, Row, Stack, Text } from '../../../shared/components';
 import { formatSignedNumber } from '../../../shared/utils/numbers';
-import { formatTakenAt, listComparableAssessments, listScoreRows } from '../utils/comparison';
+import { formatTakenAt } from '../formatTakenAt';
+import { listComparableAssessments, listScoreRows } from '../utils/comparison';
 import { RadarChart } from './RadarChart';
 import { ShareRing } from './ShareRing';
 

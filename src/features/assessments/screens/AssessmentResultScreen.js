@@ -15,7 +15,7 @@ import { useRecordWriter } from '../../../storage';
 import { ResultDetails } from '../components/ResultDetails';
 import { useAssessments } from '../hooks/useAssessments';
 import { useDraftAnswers } from '../hooks/useDraftAnswers';
-import { formatTakenAt } from '../utils/comparison';
+import { formatTakenAt } from '../formatTakenAt';
 import { QUESTIONNAIRES } from '../utils/questionnaires';
 
 /** Shows the assessment `assessmentId`, or the latest of `type`. */

@@ -1,6 +1,3 @@
-import moment from 'moment';
-import { formatRelativeDay, getLocalDay } from '../../../shared/utils/days';
-
 /** Returns the other `assessments` that answered the same version of the questionnaire. */
 export function listComparableAssessments(assessment, assessments) {
   return assessments.filter(
@@ -20,9 +17,4 @@ export function listScoreRows({ scales, describeScore }, result, comparedResult)
       comparedScore: comparedResult && Math.round(comparedResult.scores[key]),
       ...describeScore(result.scores[key], key),
     }));
-}
-
-/** Returns "Today, 09:30" or "Fri 8 Jan, 09:30". */
-export function formatTakenAt({ takenAt }, today) {
-  return `${formatRelativeDay(getLocalDay(takenAt), today)}, ${moment(takenAt).format('HH:mm')}`;
 }

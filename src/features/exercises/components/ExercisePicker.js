@@ -21,13 +21,14 @@ import { ExerciseBrowser } from './ExerciseBrowser';
 export function ExercisePicker({
   canSelectMany = false,
   replacedExercise,
+  title = replacedExercise ? 'Swap exercise' : 'Add exercise',
   availableEquipment,
   onSelect,
   onClose,
 }) {
   const [selectedExercises, setSelectedExercises] = useState([]);
   const [newExerciseName, setNewExerciseName] = useState(null);
-  const title = replacedExercise ? 'Swap exercise' : 'Add exercise';
+
   const selectedCount = selectedExercises.length;
 
   function selectExercise(exercise) {

@@ -1,13 +1,6 @@
 import { UNITS_BY_SYSTEM } from '../../../shared/utils/units';
 import { buildExerciseCharts } from './buildExerciseCharts';
 
-// The feature's index also exports components, which need React Native.
-jest.mock('../../sessions', () => ({
-  ...jest.requireActual('../../sessions/utils/estimateOneRepMax'),
-  ...jest.requireActual('../../sessions/utils/formatting'),
-  ...jest.requireActual('../../sessions/utils/sets'),
-}));
-
 const BARBELL_LIFT = { trackingType: 'weight_reps', loadType: 'total' };
 
 function getValuesByTitle(sets, { exercise = BARBELL_LIFT, system = 'metric' } = {}) {

@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { Button, DetailHeader, IconButton, Screen, Skeleton } from '../../../shared/components';
 import { useRecordWriter } from '../../../storage';
-import { useExercises } from '../../exercises';
+import { CatalogDownloadState, useExercises } from '../../exercises';
 import { DeletedSessionState, useExerciseSettings, useSession } from '../../sessions';
 import { SessionContent } from '../components/SessionContent';
 import { SessionSheets } from '../components/SessionSheets';
@@ -35,7 +35,7 @@ function PrimaryAction({ detail: { session, sets } }) {
 export function SessionDetailScreen({ route }) {
   const { data: detail } = useSession(route.params);
   const { data: settingsById } = useExerciseSettings();
-  const { exercisesById, isPending } = useExercises();
+  const { exercisesById, hasCatalog, isPending } = useExercises();
   const [sheet, setSheet] = useState(null);
 
   if (detail === null) {
@@ -49,6 +49,15 @@ export function SessionDetailScreen({ route }) {
     return (
       <Screen header={<DetailHeader />}>
         <Skeleton heights={[60, 70, 54, 200, 200]} />
+      </Screen>
+    );
+  }
+
+  // An edit recalculates the volume, which depends on what each exercise's weight means.
+  if (!hasCatalog) {
+    return (
+      <Screen header={<DetailHeader />}>
+        <CatalogDownloadState />
       </Screen>
     );
   }

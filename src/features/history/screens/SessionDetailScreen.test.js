@@ -6,10 +6,10 @@ import { SessionDetailScreen } from './SessionDetailScreen';
 
 const SET_NAME = 'Set 1: 100 kg × 5';
 
-function renderSession(records) {
+function renderSession(records, exerciseCatalog = { items: EXERCISES }) {
   return renderWithProviders(SessionDetailScreen, {
     params: { sessionId: 'session', date: '2026-01-05' },
-    localValues: { exerciseCatalog: { items: EXERCISES } },
+    localValues: { exerciseCatalog },
     records: {
       sessions: [buildSession({ volumeKg: 500, setCount: 1 })],
       setEntries: [buildSet()],
@@ -32,6 +32,13 @@ test('an edited set recalculates the stored volume and sets editedAt', async () 
   expect(await readRecords('sessions')).toMatchObject([
     { volumeKg: 1000, editedAt: expect.any(String) },
   ]);
+});
+
+test('offers no edit before the catalog is downloaded', async () => {
+  await renderSession({}, null);
+
+  expect(await screen.findByText('Library not downloaded yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: SET_NAME })).toBeNull();
 });
 
 test('an edited set can become a record', async () => {

@@ -54,6 +54,7 @@ export function ExerciseMatches({ fileExercises, onRemap }) {
       )}
       {pickerName !== null && (
         <ExercisePicker
+          title="Match exercise"
           replacedExercise={{ name: pickerName, primaryMuscles: [] }}
           onSelect={selectExercise}
           onClose={() => setPickerName(null)}

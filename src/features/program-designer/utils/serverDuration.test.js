@@ -2,12 +2,6 @@ import fc from 'fast-check';
 import { estimateServerDurationMinutes } from '../../../../test/serverRules';
 import { estimateDurationMinutes } from '../../programs';
 
-// The features' indexes also export components, which need React Native.
-jest.mock('../../sessions', () => jest.requireActual('../../sessions/utils/parseRepsTarget'));
-jest.mock('../../programs', () =>
-  jest.requireActual('../../programs/utils/estimateDurationMinutes'),
-);
-
 const anyDesignedItem = fc.record({
   sets: fc.integer({ min: 1, max: 5 }),
   repsTarget: fc.constantFrom('2-4', '8-12', '30s', '60s', '10 min', '60 min'),

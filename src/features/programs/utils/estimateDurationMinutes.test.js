@@ -1,9 +1,6 @@
 import { buildProgramItem } from '../../../../test/programFactories';
 import { estimateDurationMinutes } from './estimateDurationMinutes';
 
-// The feature's index also exports components, which need React Native.
-jest.mock('../../sessions', () => jest.requireActual('../../sessions/utils/parseRepsTarget'));
-
 test('adds setup, sets and the rests between them', () => {
   expect(estimateDurationMinutes([buildProgramItem({ sets: 5, restSec: 180 })])).toBe(20);
 });

@@ -2,9 +2,6 @@ import { buildProgramItem } from '../../../../test/programFactories';
 import { UNITS_BY_SYSTEM } from '../../../shared/utils/units';
 import { createItemSchema, toItemFormValues } from './itemSchema';
 
-// The feature's index also exports components, which need React Native.
-jest.mock('../../sessions', () => jest.requireActual('../../sessions/utils/parseRepsTarget'));
-
 function parseForm(trackingType, values, item = buildProgramItem()) {
   const schema = createItemSchema(item, { trackingType }, UNITS_BY_SYSTEM.imperial);
   return schema.safeParse({ ...toItemFormValues(item, UNITS_BY_SYSTEM.imperial), ...values });

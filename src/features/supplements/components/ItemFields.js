@@ -1,6 +1,14 @@
 import { useController } from 'react-hook-form';
-import { Chip, ChipSelect, FormField, Row, Stack, Text } from '../../../shared/components';
-import { colors } from '../../../shared/theme';
+import {
+  Chip,
+  ChipSelect,
+  FieldError,
+  FormField,
+  Row,
+  Stack,
+  Text,
+} from '../../../shared/components';
+
 import { DOSE_UNITS, TIME_LABELS } from '../utils/options';
 
 const TIME_OPTIONS = Object.entries(TIME_LABELS).map(([value, label]) => ({ value, label }));
@@ -34,11 +42,7 @@ export function ItemFields({ control }) {
           values={timesField.value}
           onChange={timesField.onChange}
         />
-        {timesState.error && (
-          <Text variant="caption" role="alert" color={colors.red}>
-            {timesState.error.message}
-          </Text>
-        )}
+        <FieldError message={timesState.error?.message} />
       </Stack>
     </>
   );
