@@ -1,7 +1,7 @@
 // Exports the production entry for iOS and Android, and fails if a bundle contains a dev file.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { EXPO_ENVIRONMENT } from './support/expoEnvironment.mjs';
 
 const PLATFORMS = ['ios', 'android'];
@@ -11,20 +11,21 @@ const DEV_SOURCE_PATTERN = /^\/?(dev|test|e2e|server)\//;
 const bytecodeArguments =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-execFileSync(
-  'npx',
-  [
-    'expo',
-    'export',
-    '--source-maps',
-    ...bytecodeArguments,
-    ...PLATFORMS.flatMap((name) => ['--platform', name]),
-  ],
-  {
+function exportBundles(exportArguments) {
+  execFileSync('npx', ['expo', 'export', ...exportArguments], {
     env: { EXPO_PUBLIC_API_URL: 'https://api.tercet.example', ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
-  },
-);
+  });
+}
+
+// Unlike the minified export that the flows use, this bundle must also resolve the phone's services.
+exportBundles(['--dev', '--platform', 'web', '--output-dir', resolve('dist/web'), 'dev']);
+
+exportBundles([
+  '--source-maps',
+  ...bytecodeArguments,
+  ...PLATFORMS.flatMap((name) => ['--platform', name]),
+]);
 
 for (const platform of PLATFORMS) {
   const bundleDirectory = join('dist/_expo/static/js', platform);

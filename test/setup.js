@@ -22,8 +22,7 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 
-// FlashList renders no rows without native layout measurements.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./StaticList').StaticList }));
 
 configure({ asyncUtilTimeout: 10_000 });
 
