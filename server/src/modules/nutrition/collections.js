@@ -3,9 +3,9 @@ import { resolvePhotoKey } from '../media/service.js';
 export const meals = {
   name: 'meals',
   path: '/meals',
-  prepareRecord: async (transaction, userId, meal) => ({
+  prepareRecord: async (database, userId, meal) => ({
     ...meal,
-    photoKey: await resolvePhotoKey(transaction, userId, meal.photoKey),
+    photoKey: await resolvePhotoKey(database, userId, meal.photoKey),
   }),
 };
 

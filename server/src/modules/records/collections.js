@@ -15,9 +15,11 @@ import * as wellnessCollections from '../wellness/collections.js';
  * @property {string} name The name in the change feed and, in snake_case, the table name.
  * @property {string} [path] Mounts PUT and DELETE at `path/{id}`.
  * @property {boolean} [hasNaturalKey] The id is unique per user only, as a date is.
- * @property {Function} [prepareRecord] `(transaction, userId, record)` returns the record to store
+ * @property {boolean} [isTransactional] Runs a client's upsert and the two functions below in one
+ *   transaction. Required when either of them writes or locks.
+ * @property {Function} [prepareRecord] `(database, userId, record)` returns the record to store
  *   for a client's write. It fills server-owned fields and throws an HttpError to refuse.
- * @property {Function} [updateRelatedRecords] `(transaction, userId, record)` runs after a
+ * @property {Function} [updateRelatedRecords] `(database, userId, record)` runs after a
  *   client's write is accepted.
  */
 

@@ -9,17 +9,22 @@ async function assertWritable(transaction, collection, userId, id) {
 
 /** Applies a client's upsert. Returns the stored record, or null when a later deletion stands. */
 export function saveClientRecord(database, collection, userId, clientRecord) {
-  return database.transaction(async (transaction) => {
-    await assertWritable(transaction, collection, userId, clientRecord.id);
-    const record =
-      (await collection.prepareRecord?.(transaction, userId, clientRecord)) ?? clientRecord;
+  const { prepareRecord, updateRelatedRecords } = collection;
 
-    const savedRecord = await saveRecord(transaction, collection, userId, record);
-    if (!savedRecord) return findRecord(transaction, collection, userId, record.id);
+  async function applyUpsert(connection) {
+    const record = (await prepareRecord?.(connection, userId, clientRecord)) ?? clientRecord;
+    const savedRecord = await saveRecord(connection, collection, userId, record);
+    if (!savedRecord) {
+      await assertWritable(connection, collection, userId, record.id);
+      return findRecord(connection, collection, userId, record.id);
+    }
 
-    await collection.updateRelatedRecords?.(transaction, userId, savedRecord);
+    await updateRelatedRecords?.(connection, userId, savedRecord);
     return savedRecord;
-  });
+  }
+
+  // The save is one atomic statement, and a transaction would add two round trips to it.
+  return collection.isTransactional ? database.transaction(applyUpsert) : applyUpsert(database);
 }
 
 /** Applies a client's deletion. Returns null, or the stored record when a later write stands. */
