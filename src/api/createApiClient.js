@@ -1,4 +1,5 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
+import once from 'lodash/once';
 import { ApiError } from './ApiError';
 import { sendRequest } from './sendRequest';
 
@@ -9,7 +10,10 @@ import { sendRequest } from './sendRequest';
  * @param tokenManager From `createTokenManager`. Without it, requests are anonymous.
  */
 export function createApiClient({ baseUrl, httpAdapter, tokenManager }) {
-  const requestDefaults = { baseURL: baseUrl, adapter: httpAdapter, validateStatus: null };
+  // Created at the first request, which keeps axios out of launch.
+  const getAxios = once(() =>
+    createAxios({ baseURL: baseUrl, adapter: httpAdapter, validateStatus: null }),
+  );
 
   /** Runs `transport({ headers, signal })` with the bearer token, refreshing once after a 401. */
   async function sendAuthorizedRequest(transport, options) {
@@ -31,8 +35,7 @@ export function createApiClient({ baseUrl, httpAdapter, tokenManager }) {
   async function fetchResponse({ timeoutMs, signal, ...request }) {
     const response = await sendAuthorizedRequest(
       (init) =>
-        axios.request({
-          ...requestDefaults,
+        getAxios().request({
           ...request,
           signal: init.signal,
           headers: { ...request.headers, ...init.headers },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { BackgroundTasks as AuthTasks } from '../features/auth/BackgroundTasks';
 import { BackgroundTasks as CoachingTasks } from '../features/coaching/BackgroundTasks';
 import { BackgroundTasks as ExercisesTasks } from '../features/exercises/BackgroundTasks';
@@ -8,6 +9,7 @@ import { BackgroundTasks as SessionsTasks } from '../features/sessions/Backgroun
 import { BackgroundTasks as SubscriptionTasks } from '../features/subscription/BackgroundTasks';
 import { BackgroundTasks as SupplementsTasks } from '../features/supplements/BackgroundTasks';
 import { BackgroundTasks as WorkoutTasks } from '../features/workout/BackgroundTasks';
+import { useRecordStore } from '../storage';
 import { useHasLaunchSettled } from './useHasLaunchSettled';
 
 function DeferredTasks() {
@@ -21,19 +23,22 @@ function DeferredTasks() {
       <ReadinessTasks />
       <SessionsTasks />
 
+      <SubscriptionTasks />
       <SupplementsTasks />
     </>
   );
 }
 
-/** Work that runs whichever screen is open. Only the tier and the workout are needed at launch. */
+/** Work that runs whichever screen is open. Only the workout's is needed at launch. */
 export function BackgroundTasks() {
   const hasLaunchSettled = useHasLaunchSettled();
+  // Right after a sign-in the tier and the catalog are not cached, so their tasks cannot wait.
+  const { storage } = useRecordStore();
+  const [isFirstLaunch] = useState(() => storage.listKeys('values/').length === 0);
   return (
     <>
-      <SubscriptionTasks />
       <WorkoutTasks />
-      {hasLaunchSettled && <DeferredTasks />}
+      {(isFirstLaunch || hasLaunchSettled) && <DeferredTasks />}
     </>
   );
 }

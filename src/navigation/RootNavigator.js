@@ -12,6 +12,7 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { MAIN_ROUTES } from './mainRoutes';
 import { StackNavigator } from './StackNavigator';
+import { useLaunchRecords } from './useLaunchRecords';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -23,10 +24,11 @@ function SignedInContent() {
   const shouldOfferPassword = useAuthState((state) => state.shouldOfferPassword);
   const hasDownloadedHistory = useSyncStatus((status) => status.hasDownloadedHistory);
   const { data: profile, isPending } = useProfileQuery();
+  const launchRecords = useLaunchRecords();
 
   if (shouldOfferPassword) return <NewPasswordScreen />;
   if (!hasDownloadedHistory) return <FirstSyncScreen />;
-  if (isPending) return null;
+  if (isPending || launchRecords.isPending) return null;
   if (!profile) return <OnboardingScreen />;
   return (
     <>

@@ -1,2 +1,2 @@
-export { HistoryList } from './components/HistoryList';
+export { useHistoryListProps } from './hooks/useHistoryListProps';
 export { ProgressOverview } from './components/ProgressOverview';

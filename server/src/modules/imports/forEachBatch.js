@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 // A larger batch blocks the event loop for longer. A smaller one slows a large import: each write
 // adds a version of the user's row, which every later foreign-key check in the transaction scans.
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2500;
 
 /**
  * Awaits `handleBatch` for consecutive `items` whose sizes add up to about BATCH_SIZE. Other

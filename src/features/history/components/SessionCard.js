@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash/uniq';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Text } from '../../../shared/components';
 import { colors, radius, spacing } from '../../../shared/theme';
@@ -22,7 +23,8 @@ function ExerciseNames({ session, exercisesById }) {
   );
 }
 
-export function SessionCard({ session, exercisesById, units }) {
+// Memoized, because each set of a workout in progress refreshes the list behind it.
+export const SessionCard = memo(function SessionCard({ session, exercisesById, units }) {
   const navigation = useNavigation();
   const { id: sessionId, date, title } = session;
 
@@ -49,7 +51,7 @@ export function SessionCard({ session, exercisesById, units }) {
       </Stack>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.sm, padding: spacing.md },

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { Screen, SegmentedControl, Stack } from '../../../shared/components';
-import { HistoryList, ProgressOverview } from '../../history';
+import { spacing } from '../../../shared/theme';
+import { ProgressOverview, useHistoryListProps } from '../../history';
 import { useActiveProgramProgress } from '../../programs';
 import { ProgramSection } from '../components/ProgramSection';
 import { TrainHeader } from '../components/TrainHeader';
@@ -16,6 +18,7 @@ export function TrainScreen() {
   const program = useActiveProgramProgress().data?.program;
   const [section, setSection] = useState('program');
 
+  const historyListProps = useHistoryListProps();
   const header = <TrainHeader label={program?.title ?? 'Your training'} />;
   const overview = (
     <Stack>
@@ -29,17 +32,31 @@ export function TrainScreen() {
     </Stack>
   );
 
-  if (section === 'history') {
-    return (
-      <Screen header={header} isScrollable={false}>
-        <HistoryList header={overview} />
-      </Screen>
-    );
-  }
-  return (
-    <Screen header={header}>
-      {overview}
+  const cards = (
+    <Stack style={styles.cards}>
       {section === 'program' ? <ProgramSection /> : <ProgressOverview />}
+    </Stack>
+  );
+
+  // One list serves every section, so that the overview stays mounted when the section changes.
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlatList
+        ListHeaderComponent={overview}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.list}
+        {...(section === 'history' ? historyListProps : { data: [], ListFooterComponent: cards })}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  cards: { marginTop: spacing.md },
+});

@@ -62,13 +62,15 @@ export async function resolveTimes(workouts, { dateOrder: requestedOrder, timeZo
   const countsByMinute = new Map();
   const resolvedWorkouts = [];
 
-  await forEachBatch(workouts, (batch) => {
+  function resolveBatch(batch) {
     for (const workout of batch) {
       const { startMinute, ...fields } = resolveWorkout(workout, dateOrder, timeZone);
       const ordinal = (countsByMinute.get(startMinute) ?? 0) + 1;
       countsByMinute.set(startMinute, ordinal);
       resolvedWorkouts.push({ ...fields, sourceKey: `${startMinute}/${ordinal}` });
     }
-  });
+  }
+
+  await forEachBatch(workouts, resolveBatch, ({ storedSetCount }) => storedSetCount);
   return resolvedWorkouts;
 }

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeader, Skeleton } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { formatDay } from '../../../shared/utils/days';
@@ -9,14 +9,14 @@ import { usePagedRecords } from '../../../storage';
 import { useExercises } from '../../exercises';
 import { useUnits } from '../../profile';
 import { buildHistoryRows } from '../utils/historyRows';
-import { NoSessionsState } from './NoSessionsState';
-import { SessionCard } from './SessionCard';
+import { NoSessionsState } from '../components/NoSessionsState';
+import { SessionCard } from '../components/SessionCard';
 
 // FlatList paints its first rows in one pass, where FlashList measures them first.
 const INITIAL_ROW_COUNT = 6;
 
-/** Past sessions by month. It fills a non-scrolling Screen, and `header` scrolls with it. */
-export function HistoryList({ header }) {
+/** Returns the FlatList props that list past sessions by month. */
+export function useHistoryListProps() {
   const units = useUnits();
   const { exercisesById } = useExercises();
   const { records: sessions, loadMore } = usePagedRecords('sessions');
@@ -46,22 +46,16 @@ export function HistoryList({ header }) {
     <Skeleton heights={[84, 84, 84]} style={styles.section} />
   );
 
-  return (
-    <FlatList
-      data={rows}
-      keyExtractor={({ key }) => key}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyContent}
-      onEndReached={sessions && loadMore}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.list}
-    />
-  );
+  return {
+    data: rows,
+    renderItem: renderRow,
+    ListEmptyComponent: emptyContent,
+    onEndReached: sessions && loadMore,
+    initialNumToRender: INITIAL_ROW_COUNT,
+    maxToRenderPerBatch: INITIAL_ROW_COUNT,
+  };
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   section: { paddingTop: spacing.md },
 });
