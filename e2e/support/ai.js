@@ -1,10 +1,10 @@
 /** Answers the app's `method` requests to `path` with `handleRoute`. Returns a function to stop. */
 export async function interceptRequests({ page }, method, path, handleRoute) {
   const url = `${process.env.E2E_API_URL}${path}`;
-  const handler = (route) =>
+  const handleRoute = (route) =>
     route.request().method() === method ? handleRoute(route) : route.fallback();
-  await page.route(url, handler);
-  return () => page.unroute(url, handler);
+  await page.route(url, handleRoute);
+  return () => page.unroute(url, handleRoute);
 }
 
 export function createProblemHandler(status, code) {
