@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,10 +26,10 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('./StaticList').Sta
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// react-query notifies components from a timer, which React requires to run inside act.
-notifyManager.setNotifyFunction((notify) =>
-  global.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
-);
+// Screen tests run on real timers, so queries and debounces update state between interactions.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Cache expiry timers would otherwise keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
