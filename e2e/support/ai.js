@@ -1,10 +1,10 @@
 /** Answers the app's `method` requests to `path` with `handleRoute`. Returns a function to stop. */
 export async function interceptRequests({ page }, method, path, handleRoute) {
   const url = `${process.env.E2E_API_URL}${path}`;
-  const routePostRequest = (route) =>
+  const handleMatchingRoute = (route) =>
     route.request().method() === method ? handleRoute(route) : route.fallback();
-  await page.route(url, routePostRequest);
-  return () => page.unroute(url, routePostRequest);
+  await page.route(url, handleMatchingRoute);
+  return () => page.unroute(url, handleMatchingRoute);
 }
 
 export function createProblemHandler(status, code) {

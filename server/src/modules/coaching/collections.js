@@ -3,7 +3,6 @@ import { resolvePhotoKey } from '../media/service.js';
 /** A client's weekly check-ins. They are written under their link, so there is no `path`. */
 export const coachCheckIns = {
   name: 'coachCheckIns',
-  isTransactional: true,
 
   prepareRecord: async (transaction, userId, checkIn) => ({
     ...checkIn,

@@ -15,10 +15,10 @@ import * as wellnessCollections from '../wellness/collections.js';
  * @property {string} name The name in the change feed and, in snake_case, the table name.
  * @property {string} [path] Mounts PUT and DELETE at `path/{id}`.
  * @property {boolean} [hasNaturalKey] The id is unique per user only, as a date is.
- * @property {boolean} [isTransactional] Runs a client's upsert and the two functions below in one
- *   transaction. Required when either of them writes or locks.
  * @property {Function} [prepareRecord] `(database, userId, record)` returns the record to store
  *   for a client's write. It fills server-owned fields and throws an HttpError to refuse.
+ * @property {boolean} [hasReadOnlyPreparation] `prepareRecord` neither writes nor locks, so it
+ *   needs no transaction.
  * @property {Function} [updateRelatedRecords] `(database, userId, record)` runs after a
  *   client's write is accepted.
  */

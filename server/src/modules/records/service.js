@@ -9,7 +9,7 @@ async function assertWritable(transaction, collection, userId, id) {
 
 /** Applies a client's upsert. Returns the stored record, or null when a later deletion stands. */
 export function saveClientRecord(database, collection, userId, clientRecord) {
-  const { prepareRecord, updateRelatedRecords } = collection;
+  const { prepareRecord, hasReadOnlyPreparation, updateRelatedRecords } = collection;
 
   async function applyUpsert(connection) {
     const record = (await prepareRecord?.(connection, userId, clientRecord)) ?? clientRecord;
@@ -24,7 +24,8 @@ export function saveClientRecord(database, collection, userId, clientRecord) {
   }
 
   // The save is one atomic statement, and a transaction would add two round trips to it.
-  return collection.isTransactional ? database.transaction(applyUpsert) : applyUpsert(database);
+  const isTransactional = updateRelatedRecords || (prepareRecord && !hasReadOnlyPreparation);
+  return isTransactional ? database.transaction(applyUpsert) : applyUpsert(database);
 }
 
 /** Applies a client's deletion. Returns null, or the stored record when a later write stands. */
