@@ -36,6 +36,7 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
  * @property [canPlatesHideLegs] The shoulders' movement in the picture can replace the signal.
+ * @property [canPlatesHideTorso] Once counting, `isInPosture` is skipped while `chain` is hidden.
  * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
  */
 export const LIFTS = {
@@ -51,6 +52,7 @@ export const LIFTS = {
     limb: 'leg',
     isSideViewRequired: true,
     canPlatesHideLegs: true,
+    canPlatesHideTorso: true,
   },
   deadlift: {
     startPosition: 'bottom',
