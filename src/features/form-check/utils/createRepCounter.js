@@ -85,6 +85,7 @@ export function createRepCounter(liftId) {
   /** Tells the tracker whom to follow. From the first rep on, it stays with that person. */
   const target = {
     liftId,
+    isTorsoStationary: lift.isTorsoStationary,
     isLocked: () => reps.length > 0,
     isInPosture: (pose) => lift.isInPosture(mergeSides(pose)),
   };

@@ -34,6 +34,7 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property base The `joint` that stays within `maxDriftM` of its place while the load rises.
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
+ * @property [isTorsoStationary] A bench holds the torso, so the tracker can reuse an earlier crop.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
  * @property [canPlatesHideLegs] The shoulders' movement in the picture can replace the signal.
  * @property [canPlatesHideTorso] Once counting, `isInPosture` is skipped while `chain` is hidden.
@@ -88,6 +89,7 @@ export const LIFTS = {
     isInPosture: (joints) => isLeaning(joints) && !hasHangingArms(joints),
     base: { joint: 'shoulder', maxDriftM: { x: 0.25, y: 0.25 } },
     limb: 'arm',
+    isTorsoStationary: true,
     isSideViewRequired: true,
   },
   'overhead-press': {

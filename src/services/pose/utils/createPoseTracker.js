@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import mean from 'lodash/mean';
 import partition from 'lodash/partition';
+import { createStableRegionFilter } from './createStableRegionFilter';
 import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
 import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
@@ -20,6 +21,8 @@ const UNRELIABLE_SCORE_WEIGHT = 0.4;
 export function createPoseTracker({ readFrameRegion, models, aspectRatio, target }) {
   const outerRegion = getCenteredRegion(aspectRatio, Math.max(aspectRatio, 1));
   const innerRegion = getCenteredRegion(aspectRatio, Math.min(aspectRatio, 1));
+  const filterRegion = createStableRegionFilter();
+  let stableRegion = null;
   let trackedRegion = null;
   let trackedMs = -Infinity;
   let searchMs = -Infinity;
@@ -51,6 +54,15 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     return size * centrality * (isReliable(estimate) ? 1 : UNRELIABLE_SCORE_WEIGHT);
   }
 
+  /** A stationary torso is still in `stableRegion`, wherever wrong poses have moved the crop. */
+  async function estimateTrackedPose() {
+    const estimate = await estimatePose(trackedRegion);
+    if (!stableRegion || isReliable(estimate)) return estimate;
+
+    const fallbackEstimate = await estimatePose(stableRegion);
+    return isReliable(fallbackEstimate) ? fallbackEstimate : estimate;
+  }
+
   /** A wrong pose yields a crop that confirms it, so an unreliable track is detected afresh. */
   async function improveEstimate(estimate) {
     const shouldRedetect = !isReliable(estimate);
@@ -75,7 +87,7 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
   async function findPerson(timestampMs) {
     if (!trackedRegion) return estimateBestDetection(await detectPeople());
 
-    const estimate = await estimatePose(trackedRegion);
+    const estimate = await estimateTrackedPose();
     if (estimate && timestampMs - searchMs < SEARCH_INTERVAL_MS) return estimate;
     searchMs = timestampMs;
     return improveEstimate(estimate);
@@ -92,6 +104,8 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     } else if (timestampMs - trackedMs > REGION_TIMEOUT_MS) {
       trackedRegion = null;
     }
+    if (target.isTorsoStationary)
+      stableRegion = filterRegion(isReliable(estimate) ? estimate.region : null, timestampMs);
     return { timestampMs, aspectRatio, brightness, pose: estimate?.pose ?? null };
   }
 

@@ -16,6 +16,8 @@ function buildPerson({ hipX, scale = 1, liftId = 'squat' }) {
 const LIFTER = buildPerson({ hipX: 0.75 });
 const BYSTANDER = buildPerson({ hipX: 0.2, scale: 0.7 });
 
+const hasHandsUp = ({ left }) => left.wrist.y < left.shoulder.y - 0.1;
+
 function setUpTracker(target) {
   const { setPoses, ...scene } = createFakePoseModels();
   const runDetector = jest.spyOn(scene.models, 'runDetector');
@@ -67,8 +69,7 @@ test('moves from a bystander to a lifter who enters before the first rep', async
 });
 
 test('moves from a spotter to the person in the posture of the lift', async () => {
-  const isInPosture = ({ left }) => left.wrist.y < left.shoulder.y - 0.1;
-  const { trackPoses } = setUpTracker({ isLocked: () => false, isInPosture });
+  const { trackPoses } = setUpTracker({ isLocked: () => false, isInPosture: hasHandsUp });
   const people = [LIFTER, buildPerson({ hipX: 1.1, liftId: 'bench-press' })];
   await trackPoses(people, 0);
 
@@ -91,6 +92,32 @@ test('does not take a bystander for a locked lifter who is briefly hidden', asyn
   await trackPoses([LIFTER], 0);
 
   expect(await trackPoses([BYSTANDER], 300)).toBeNull();
+});
+
+describe('after wrong poses have moved the crop off the lifter', () => {
+  const lifter = buildPerson({ hipX: 0.75, liftId: 'bench-press' });
+
+  async function setUpDriftedTracker(target) {
+    const { trackPoses } = setUpTracker({ isInPosture: hasHandsUp, ...target });
+    for (const timestampMs of [0, 1000, 2000]) await trackPoses([lifter], timestampMs);
+    await trackPoses([buildPerson({ hipX: 0.83 })], 2100);
+    await trackPoses([buildPerson({ hipX: 0.91 })], 2200);
+    return trackPoses;
+  }
+
+  test('finds a stationary torso in its earlier crop', async () => {
+    const trackPoses = await setUpDriftedTracker({ isTorsoStationary: true });
+
+    const pose = await trackPoses([lifter], 2300);
+
+    expect(pose.left.hip.x).toBeCloseTo(0.75);
+  });
+
+  test('does not reuse the earlier crop of a torso that moves', async () => {
+    const trackPoses = await setUpDriftedTracker({ isTorsoStationary: false });
+
+    expect(await trackPoses([lifter], 2300)).toBeNull();
+  });
 });
 
 test.each([
