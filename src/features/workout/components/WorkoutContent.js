@@ -1,5 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useDeferredValue, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { EmptyState } from '../../../shared/components';
 import { useWorkoutLayout } from '../hooks/useWorkoutLayout';
 import { useWorkout } from '../hooks/useWorkoutStore';
@@ -10,16 +10,15 @@ import { ExerciseChecklist } from './ExerciseChecklist';
 import { RestAlertPrompt } from './RestAlertPrompt';
 import { WorkoutStage } from './WorkoutStage';
 
-export function WorkoutContent({ context, scrollRef, onOpenSheet }) {
-  const { checklistRowCount, isCompact } = useWorkoutLayout();
-  const workout = useWorkout();
-  // The checklist follows after the card or the timer has been painted.
-  const deferredWorkout = useDeferredValue(workout);
+const isRestShown = ({ timer }) => timer?.status === 'expanded' && !timer.completion;
 
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: 0 }));
-    return () => cancelAnimationFrame(frame);
-  }, [scrollRef, deferredWorkout.currentSetId]);
+const WorkoutSections = memo(function WorkoutSections({
+  workout,
+  deferredWorkout,
+  context,
+  onOpenSheet,
+}) {
+  const { checklistRowCount, isCompact } = useWorkoutLayout();
 
   if (workout.items.length === 0) {
     return (
@@ -32,7 +31,7 @@ export function WorkoutContent({ context, scrollRef, onOpenSheet }) {
     );
   }
 
-  const isResting = workout.timer?.status === 'expanded' && !workout.timer.completion;
+  const isResting = isRestShown(workout);
   const announcedSet = resolveSet(workout, workout.announcedSetId, context);
   const bannerRowCount = announcedSet && !isResting ? 1 : 0;
   const checklist = (
@@ -57,5 +56,25 @@ export function WorkoutContent({ context, scrollRef, onOpenSheet }) {
       <RestAlertPrompt isResting={isResting} />
       {isCompact && checklist}
     </>
+  );
+});
+
+export function WorkoutContent({ scrollRef, ...props }) {
+  const workout = useWorkout();
+  // After Done, the footer answers first. The rest timer and the checklist follow its paint.
+  const deferredWorkout = useDeferredValue(workout);
+  const isEnteringRest = isRestShown(workout) && !isRestShown(deferredWorkout);
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: 0 }));
+    return () => cancelAnimationFrame(frame);
+  }, [scrollRef, deferredWorkout.currentSetId]);
+
+  return (
+    <WorkoutSections
+      workout={isEnteringRest ? deferredWorkout : workout}
+      deferredWorkout={deferredWorkout}
+      {...props}
+    />
   );
 }
