@@ -79,6 +79,21 @@ test('an edit made during an upload stays queued', async () => {
   expect(store.listOutboxEntries()).toMatchObject([{ record: { weightKg: 81 } }]);
 });
 
+test("a crash while the server's version replaces a write leaves one copy", async () => {
+  await store.saveEntry(buildEntry({ date: '2027-01-08' }));
+  const { removeItem } = store.keyValueStore;
+  store.keyValueStore.removeItem = (key) =>
+    key.includes('/outbox/') ? Promise.reject(new Error('killed')) : removeItem(key);
+  const serverRecord = buildEntry({ date: '2026-11-30', updatedAt: FUTURE });
+  await expect(store.acknowledgeEntry(store.listOutboxEntries()[0], serverRecord)).rejects.toThrow(
+    'killed',
+  );
+
+  const reopenedStore = await store.reopenStore();
+
+  expect(await reopenedStore.listEntries()).toHaveLength(1);
+});
+
 test('a day range reads only its months', async () => {
   await store.downloadEntries([buildEntry({ id: 'old', date: '2020-01-01' }), buildEntry()]);
   const reopenedStore = await store.reopenStore();

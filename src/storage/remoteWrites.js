@@ -46,9 +46,13 @@ export async function acknowledgeEntry({ partitions, outbox }, entry, storedReco
   if (!isCurrentEntry(outbox, entry)) return;
 
   const change = { ...entry, record: storedRecord };
-  const isStoredAsSent =
-    storedRecord?.updatedAt === entry.record?.updatedAt &&
-    getPartitionKey(change) === getPartitionKey(entry);
+  const isSamePartition = getPartitionKey(change) === getPartitionKey(entry);
+  const isStoredAsSent = isSamePartition && storedRecord?.updatedAt === entry.record?.updatedAt;
+  if (storedRecord && !isSamePartition) {
+    // After a crash, launch applies the entry again, and must then remove the server's copy.
+    const stalePartitionKeys = [...entry.stalePartitionKeys, getPartitionKey(change)];
+    await outbox.saveEntry({ ...entry, stalePartitionKeys });
+  }
   if (!isStoredAsSent) await removeFromAllPartitions(partitions, [change]);
   await putChangedRecords(partitions, [change]);
   await outbox.removeEntry(entry);
