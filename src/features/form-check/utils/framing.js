@@ -3,7 +3,7 @@ const MIN_BRIGHTNESS = 0.05;
 const REQUIRED_JOINTS = { leg: ['hip', 'knee'], arm: ['shoulder', 'elbow'] };
 const MIN_EDGE_DISTANCE = -0.05;
 const ENTRY_EDGE_DISTANCE = 0.18;
-const MIN_LIMB_VISIBILITY = 0.6;
+const ENTRY_VISIBILITY = 0.6;
 const MIN_ABSENCE_MS = 1000;
 const ENTRY_DURATION_MS = 500;
 const MAX_TOP_START_PROGRESS = 0.55;
@@ -19,10 +19,7 @@ export function findFrameProblem(lift, frame, measurement) {
   if (frame.brightness < MIN_BRIGHTNESS) return 'dark';
   if (!measurement || measureEdgeDistance(lift, frame, measurement) < MIN_EDGE_DISTANCE)
     return 'outOfFrame';
-
-  // Behind a plate the model invents a posture, but its shoulders still follow the bar.
-  const isOccluded = lift.canPlatesHideTorso && measurement.visibility < MIN_LIMB_VISIBILITY;
-  return isOccluded || lift.isInPosture(measurement.joints) ? null : 'outOfPosition';
+  return lift.isInPosture(measurement.joints) ? null : 'outOfPosition';
 }
 
 /** Starting is stricter, because the model folds a person who is half in the frame into it. */
@@ -30,11 +27,9 @@ export function findStartProblem(lift, frame, measurement) {
   const frameProblem = findFrameProblem(lift, frame, measurement);
   if (frameProblem) return frameProblem;
 
-  const { joints, visibility, progress } = measurement;
-  if (!lift.isInPosture(joints)) return 'outOfPosition';
-
+  const { visibility, progress } = measurement;
   const isNearEdge = measureEdgeDistance(lift, frame, measurement) < ENTRY_EDGE_DISTANCE;
-  if (isNearEdge && visibility < MIN_LIMB_VISIBILITY) return 'outOfFrame';
+  if (isNearEdge && visibility < ENTRY_VISIBILITY) return 'outOfFrame';
   return lift.startPosition === 'top' && progress > MAX_TOP_START_PROGRESS ? 'outOfPosition' : null;
 }
 

@@ -37,7 +37,6 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property [isTorsoStationary] A bench holds the torso, so the tracker can reuse an earlier crop.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
  * @property [canPlatesHideLegs] The shoulders' movement in the picture can replace the signal.
- * @property [canPlatesHideTorso] Once counting, `isInPosture` is skipped while `chain` is hidden.
  * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
  */
 export const LIFTS = {
@@ -53,7 +52,6 @@ export const LIFTS = {
     limb: 'leg',
     isSideViewRequired: true,
     canPlatesHideLegs: true,
-    canPlatesHideTorso: true,
   },
   deadlift: {
     startPosition: 'bottom',
