@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { compose } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { noop } from 'lodash-es';
 
 /**
  * Yields the lines of the file at `path`, decompressing a `.gz` file. Unlike node:readline, it
@@ -8,7 +9,8 @@ import { createGunzip } from 'node:zlib';
  */
 export async function* readLines(path) {
   const fileStream = createReadStream(path);
-  const byteStream = path.endsWith('.gz') ? compose(fileStream, createGunzip()) : fileStream;
+  // A failure destroys the last stream of the pipeline, so the loop below receives the error.
+  const byteStream = path.endsWith('.gz') ? pipeline(fileStream, createGunzip(), noop) : fileStream;
   const decoder = new TextDecoder();
   let partialLine = '';
   for await (const chunk of byteStream) {
