@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startWorker } from './jobs/startWorker.js';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Starts the HTTP listener and the job worker. `stop` waits for requests and jobs in progress. */
 export async function startServer(app, dependencies) {
-  const server = createServer(app).listen(dependencies.config.port);
+  const server = createHttpServer(app).listen(dependencies.config.port);
   await once(server, 'listening');
   const worker = await startWorker(dependencies);
 

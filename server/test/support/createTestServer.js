@@ -15,6 +15,7 @@ import {
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createDependencies } from '../../src/createDependencies.js';
+import { createHttpServer } from '../../src/http/createHttpServer.js';
 import { createTaskList } from '../../src/jobs/createTaskList.js';
 import { createLogger } from '../../src/logging.js';
 import { issueTokenPair } from '../../src/modules/auth/tokenPairs.js';
@@ -44,7 +45,7 @@ export async function createTestServer({ environment, ...overrides } = {}) {
     logger: createLogger({ write: (line) => logLines.push(line) }),
     ...overrides,
   };
-  const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 
   afterAll(async () => {
