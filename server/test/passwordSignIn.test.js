@@ -1,4 +1,4 @@
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { createTestServer } from './support/createTestServer.js';
@@ -6,6 +6,7 @@ import { buildCredentials } from './support/factories.js';
 
 const server = await createTestServer();
 
+const decodeJwt = createDecoder();
 const signUp = (credentials) => server.api.post('/auth/signup').send(credentials);
 const signIn = (credentials) => server.api.post('/auth/login').send(credentials);
 

@@ -1,35 +1,32 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { memoize } from 'lodash-es';
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_LIFETIME = '15m';
 
-const getSigningKey = memoize((jwtSecret) =>
-  crypto.subtle.importKey('raw', Buffer.from(jwtSecret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]),
+const getSigner = memoize((key) =>
+  createSigner({ key, algorithm: ALGORITHM, expiresIn: ACCESS_TOKEN_LIFETIME }),
 );
+const getVerifier = memoize((key) => createVerifier({ key, algorithms: [ALGORITHM] }));
 
 /** `isCodeVerified` marks a token issued for an e-mailed code, which may set a new password. */
-export async function signAccessToken({ jwtSecret }, user, { isCodeVerified = false } = {}) {
-  return new SignJWT({ role: user.role, tokenVersion: user.tokenVersion, isCodeVerified })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(user.id)
-    .setIssuedAt()
-    .setExpirationTime(ACCESS_TOKEN_LIFETIME)
-    .sign(await getSigningKey(jwtSecret));
+export function signAccessToken({ jwtSecret }, user, { isCodeVerified = false } = {}) {
+  const signToken = getSigner(jwtSecret);
+  return signToken({
+    sub: user.id,
+    role: user.role,
+    tokenVersion: user.tokenVersion,
+    isCodeVerified,
+  });
 }
 
 /** Returns the claims, or null when `accessToken` is malformed, forged or expired. */
-export async function verifyAccessToken({ jwtSecret }, accessToken) {
+export function verifyAccessToken({ jwtSecret }, accessToken) {
+  const verifyToken = getVerifier(jwtSecret);
   try {
-    const { payload } = await jwtVerify(accessToken, await getSigningKey(jwtSecret), {
-      algorithms: [ALGORITHM],
-    });
-    return payload;
+    return verifyToken(accessToken);
   } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
+    if (error instanceof TokenError) return null;
     throw error;
   }
 }

@@ -9,7 +9,7 @@ import { verifyAccessToken } from './accessTokens.js';
 export function createAuthentication({ config, database }) {
   return async function authenticateRequest(request, _response, next) {
     const accessToken = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
-    const claims = accessToken && (await verifyAccessToken(config, accessToken));
+    const claims = accessToken && verifyAccessToken(config, accessToken);
     const user = claims && (await findUserById(database, claims.sub));
     if (user && user.tokenVersion === claims.tokenVersion) {
       request.user = { ...user, isCodeVerified: claims.isCodeVerified };

@@ -27,7 +27,7 @@ export async function issueTokenPair({ config, database }, user, { parent, isCod
     parentHash: parent?.tokenHash ?? null,
     expiresAt: new Date(Date.now() + REFRESH_TOKEN_LIFETIME_MS),
   });
-  return { accessToken: await signAccessToken(config, user, { isCodeVerified }), refreshToken };
+  return { accessToken: signAccessToken(config, user, { isCodeVerified }), refreshToken };
 }
 
 /**

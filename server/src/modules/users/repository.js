@@ -1,5 +1,11 @@
-export function findUserById(database, id) {
-  return database('users').where({ id, deletedAt: null }).first();
+const FIND_USER_SQL = `
+  select id, email, password_hash, is_email_verified, role, tier, token_version, revision, created_at
+  from users where id = ? and deleted_at is null`;
+
+/** Every request runs this statement, so it has a name under which PostgreSQL keeps its plan. */
+export async function findUserById(database, id) {
+  const { rows } = await database.raw(FIND_USER_SQL, [id]).options({ name: 'findUserById' });
+  return rows[0];
 }
 
 export function findUserByEmail(database, email) {
