@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { bodyEntries } from '../src/modules/body/collections.js';
-import { saveRecords } from '../src/modules/records/repository.js';
+import { insertRecordBatches, saveRecords } from '../src/modules/records/repository.js';
 import { createTestServer } from './support/createTestServer.js';
 import { buildBodyEntry } from './support/factories.js';
 
@@ -54,6 +54,21 @@ test('continues a full page at its cursor', async () => {
 
   expect([firstPage.changes.length, firstPage.hasMore]).toEqual([2000, true]);
   expect([secondPage.changes.length, secondPage.hasMore]).toEqual([1, false]);
+});
+
+test('lists inserted batches in order between the earlier and the later write', async () => {
+  const user = await server.createUser();
+  const batches = times(2, () => times(2, () => buildBodyEntry({ id: randomUUID() })));
+
+  const { body: earlierEntry } = await saveEntry(user);
+  await server.database.transaction((transaction) =>
+    insertRecordBatches(transaction, bodyEntries, user.id, batches),
+  );
+  const { body: laterEntry } = await saveEntry(user);
+
+  expect((await getPage(user)).changes.map(({ id }) => id)).toEqual(
+    [earlierEntry, ...batches.flat(), laterEntry].map(({ id }) => id),
+  );
 });
 
 test('a reader that pages during concurrent writes skips none', async () => {

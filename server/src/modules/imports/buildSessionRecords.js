@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { round, sumBy } from 'lodash-es';
+// Ascending ids keep a large import's index writes on a few pages.
+import { v7 as createAscendingId } from 'uuid';
 import { splitSet } from './splitSet.js';
 
 // The phone's rule, from src/features/sessions/utils/volume.js. A flow compares the two.
@@ -15,13 +16,13 @@ function usesDumbbellPair({ loadType, name }) {
 /** Returns the `session` and `sets` records of a parsed `workout`. */
 export function buildSessionRecords(workout, { exercisesByName, hasPairWeights, updatedAt }) {
   const { date, title, startedAt, endedAt, notes, blocks } = workout;
-  const sessionId = randomUUID();
+  const sessionId = createAscendingId();
   const blockExercises = blocks.map(({ name }) => exercisesByName.get(name));
 
   const sets = blockExercises.flatMap((exercise, exerciseIndex) => {
     const weightDivisor = hasPairWeights && usesDumbbellPair(exercise) ? 2 : 1;
     return blocks[exerciseIndex].sets.flatMap(splitSet).map((set, index) => ({
-      id: randomUUID(),
+      id: createAscendingId(),
       sessionId,
       date,
       exerciseId: exercise.id,

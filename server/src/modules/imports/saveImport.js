@@ -1,9 +1,9 @@
 import { map, pick, uniq } from 'lodash-es';
 import { customExercises } from '../exercises/collections.js';
-import { saveRecords } from '../records/repository.js';
+import { insertRecordBatches, saveRecords } from '../records/repository.js';
 import { sessions, setEntries } from '../training/collections.js';
 import { buildSessionRecords } from './buildSessionRecords.js';
-import { forEachBatch } from './forEachBatch.js';
+import { forEachBatch, generateBatches } from './forEachBatch.js';
 import { insertImport, insertImportedSessions } from './repository.js';
 
 /** Stores `workouts` with their new exercises, and returns the import's id. */
@@ -32,18 +32,19 @@ export async function saveImport(transaction, userId, { workouts, matches, repor
   };
   const pendingSessions = [];
 
-  async function saveSets(workoutBatch) {
-    const batchSets = [];
-    for (const workout of workoutBatch) {
-      const { session, sets } = buildSessionRecords(workout, context);
-      pendingSessions.push({ session, sourceKey: workout.sourceKey });
-      batchSets.push(...sets);
-    }
-    await saveRecords(transaction, setEntries, userId, batchSets);
+  function buildSets(workout) {
+    const { session, sets } = buildSessionRecords(workout, context);
+    pendingSessions.push({ session, sourceKey: workout.sourceKey });
+    return sets;
+  }
+
+  async function* generateSetBatches() {
+    for await (const batch of generateBatches(workouts, ({ storedSetCount }) => storedSetCount))
+      yield batch.flatMap(buildSets);
   }
 
   async function saveSessions(batch) {
-    await saveRecords(transaction, sessions, userId, map(batch, 'session'));
+    await insertRecordBatches(transaction, sessions, userId, [map(batch, 'session')]);
     await insertImportedSessions(
       transaction,
       batch.map(({ session, sourceKey }) => ({
@@ -56,7 +57,7 @@ export async function saveImport(transaction, userId, { workouts, matches, repor
   }
 
   // Sets come first in the change feed, so a phone never shows a session without them.
-  await forEachBatch(workouts, saveSets, ({ storedSetCount }) => storedSetCount);
+  await insertRecordBatches(transaction, setEntries, userId, generateSetBatches());
   await forEachBatch(pendingSessions, saveSessions);
   return importId;
 }

@@ -3,7 +3,7 @@ import { resolvePhotoKey } from '../media/service.js';
 export const meals = {
   name: 'meals',
   path: '/meals',
-  hasReadOnlyPreparation: true,
+  isPreparedSql: 'incoming.photo_key is null',
   prepareRecord: async (database, userId, meal) => ({
     ...meal,
     photoKey: await resolvePhotoKey(database, userId, meal.photoKey),

@@ -17,8 +17,8 @@ import * as wellnessCollections from '../wellness/collections.js';
  * @property {boolean} [hasNaturalKey] The id is unique per user only, as a date is.
  * @property {Function} [prepareRecord] `(database, userId, record)` returns the record to store
  *   for a client's write. It fills server-owned fields and throws an HttpError to refuse.
- * @property {boolean} [hasReadOnlyPreparation] `prepareRecord` neither writes nor locks, so it
- *   needs no transaction.
+ * @property {string} [isPreparedSql] A condition on the rows `incoming` and `owner` under which
+ *   both hooks would change nothing. Such a write takes one statement instead of a transaction.
  * @property {Function} [updateRelatedRecords] `(database, userId, record)` runs after a
  *   client's write is accepted.
  */

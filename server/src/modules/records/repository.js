@@ -1,17 +1,17 @@
+import { Readable } from 'node:stream';
 import { toSnakeCaseKeys } from '../../database/identifierCase.js';
-import { getSaveStatements, SAVE_TOMBSTONES_SQL } from './statements.js';
+import { lockUser, updateUser } from '../users/repository.js';
+import { getStatements } from './statements.js';
 
 export function toRecord({ userId: _userId, ...record }) {
   return record;
 }
 
-function createBindings(collection, userId, records) {
+function createBindings(userId, records) {
   return {
     userId,
-    collection: collection.name,
-    hasNaturalKey: collection.hasNaturalKey ?? false,
     count: records.length,
-    rows: JSON.stringify(records.map((record) => toSnakeCaseKeys({ ...record, userId }))),
+    rows: JSON.stringify(records.map(toSnakeCaseKeys)),
   };
 }
 
@@ -20,25 +20,54 @@ function createBindings(collection, userId, records) {
  * An absent field is stored as null. This module is the only writer of a collection's table.
  */
 export async function saveRecords(database, collection, userId, records) {
-  const { saveSql } = await getSaveStatements(database, collection);
-  await database.raw(saveSql, createBindings(collection, userId, records));
+  const statements = await getStatements(database, collection);
+  await database.raw(statements.saveRecords, createBindings(userId, records));
+}
+
+/**
+ * Stores the async iterable `batches` of records whose ids the server has just generated, which
+ * spares the checks of `saveRecords`. The next batch is built while PostgreSQL stores this one.
+ */
+export async function insertRecordBatches(transaction, collection, userId, batches) {
+  const statements = await getStatements(transaction, collection);
+  let { revision } = await lockUser(transaction, userId);
+
+  async function* generateBindings() {
+    for await (const records of batches) yield createBindings(userId, records);
+  }
+
+  for await (const bindings of Readable.from(generateBindings(), { highWaterMark: 1 })) {
+    await transaction.raw(statements.insertRecords, { ...bindings, previousRevision: revision });
+    revision += bindings.count;
+  }
+  await updateUser(transaction, userId, { revision });
+}
+
+async function runSaveStatement(statementName, database, collection, userId, record) {
+  const statements = await getStatements(database, collection);
+  // PostgreSQL keeps the plan of a named statement. Planning costs more than running it.
+  const { rows } = await database
+    .raw(statements[statementName], createBindings(userId, [record]))
+    .options({ name: `${statementName}_${collection.name}` });
+  return rows[0];
 }
 
 /** Like `saveRecords`. Returns the stored record, or undefined when it was not accepted. */
-export async function saveRecord(database, collection, userId, record) {
-  const { saveAndReturnSql } = await getSaveStatements(database, collection);
-  // The name makes it a prepared statement. Planning it costs more than running it.
-  const { rows } = await database
-    .raw(saveAndReturnSql, createBindings(collection, userId, [record]))
-    .options({ name: `save_${collection.name}` });
-  return rows.map(toRecord)[0];
+export function saveRecord(database, collection, userId, record) {
+  return runSaveStatement('saveRecord', database, collection, userId, record);
+}
+
+/** Like `saveRecord`, but accepts `record` only when `collection.isPreparedSql` holds. */
+export function savePreparedRecord(database, collection, userId, record) {
+  return runSaveStatement('savePreparedRecord', database, collection, userId, record);
 }
 
 /** Leaves a tombstone for each `{ id, updatedAt }` that is later than the stored version. */
 export async function deleteRecords(transaction, collection, userId, versions) {
+  const statements = await getStatements(transaction, collection);
   const { rows } = await transaction.raw(
-    SAVE_TOMBSTONES_SQL,
-    createBindings(collection, userId, versions),
+    statements.saveTombstones,
+    createBindings(userId, versions),
   );
   // A second statement also sees a row that was committed while the first waited for its lock.
   await transaction(collection.name)

@@ -1,5 +1,11 @@
 import { createNotFoundError } from '../../http/HttpError.js';
-import { deleteRecords, findOwnerId, findRecord, saveRecord } from './repository.js';
+import {
+  deleteRecords,
+  findOwnerId,
+  findRecord,
+  savePreparedRecord,
+  saveRecord,
+} from './repository.js';
 
 async function assertWritable(transaction, collection, userId, id) {
   if (collection.hasNaturalKey) return;
@@ -7,25 +13,29 @@ async function assertWritable(transaction, collection, userId, id) {
   if (ownerId && ownerId !== userId) throw createNotFoundError('id', id);
 }
 
-/** Applies a client's upsert. Returns the stored record, or null when a later deletion stands. */
-export function saveClientRecord(database, collection, userId, clientRecord) {
-  const { prepareRecord, hasReadOnlyPreparation, updateRelatedRecords } = collection;
-
-  async function applyUpsert(connection) {
-    const record = (await prepareRecord?.(connection, userId, clientRecord)) ?? clientRecord;
-    const savedRecord = await saveRecord(connection, collection, userId, record);
-    if (!savedRecord) {
-      await assertWritable(connection, collection, userId, record.id);
-      return findRecord(connection, collection, userId, record.id);
-    }
-
-    await updateRelatedRecords?.(connection, userId, savedRecord);
-    return savedRecord;
+async function prepareAndSaveRecord(database, collection, userId, clientRecord) {
+  const record = (await collection.prepareRecord?.(database, userId, clientRecord)) ?? clientRecord;
+  const savedRecord = await saveRecord(database, collection, userId, record);
+  if (!savedRecord) {
+    await assertWritable(database, collection, userId, record.id);
+    return findRecord(database, collection, userId, record.id);
   }
 
-  // The save is one atomic statement, and a transaction would add two round trips to it.
-  const isTransactional = updateRelatedRecords || (prepareRecord && !hasReadOnlyPreparation);
-  return isTransactional ? database.transaction(applyUpsert) : applyUpsert(database);
+  await collection.updateRelatedRecords?.(database, userId, savedRecord);
+  return savedRecord;
+}
+
+/** Applies a client's upsert. Returns the stored record, or null when a later deletion stands. */
+export async function saveClientRecord(database, collection, userId, record) {
+  const { isPreparedSql, prepareRecord, updateRelatedRecords } = collection;
+  if (isPreparedSql) {
+    const savedRecord = await savePreparedRecord(database, collection, userId, record);
+    if (savedRecord) return savedRecord;
+  }
+
+  const applyUpsert = (connection) => prepareAndSaveRecord(connection, collection, userId, record);
+  const hasHooks = prepareRecord || updateRelatedRecords;
+  return hasHooks ? database.transaction(applyUpsert) : applyUpsert(database);
 }
 
 /** Applies a client's deletion. Returns null, or the stored record when a later write stands. */

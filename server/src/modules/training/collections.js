@@ -1,6 +1,7 @@
 import { createNotFoundError } from '../../http/HttpError.js';
 import { getNextTimestamp } from '../records/getNextTimestamp.js';
 import { findOwnerId, findRecord, saveRecords, toRecord } from '../records/repository.js';
+import { lockUser } from '../users/repository.js';
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
@@ -32,9 +33,13 @@ export const sessions = {
 export const setEntries = {
   name: 'setEntries',
   path: '/set-entries',
+  // `for share` reads the session as it is once the owner is locked, not as the statement began.
+  isPreparedSql: `incoming.date = (
+    select date from sessions where (user_id, id) = (owner.id, incoming.session_id) for share
+  )`,
   async prepareRecord(transaction, userId, setEntry) {
     // Every write takes this lock later. Taking it now keeps the session's date from changing.
-    await transaction('users').where({ id: userId }).select('id').forNoKeyUpdate();
+    await lockUser(transaction, userId);
     const session = await findRecord(transaction, sessions, userId, setEntry.sessionId);
     if (session) return { ...setEntry, date: session.date };
 
