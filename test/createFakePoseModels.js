@@ -1,4 +1,5 @@
 import { LANDMARK_INDEXES } from '../src/services/pose/utils/decodeLandmarks';
+import { drawLuminanceGrid } from './drawLuminanceGrid';
 
 const ANCHOR_COUNT = 2254;
 const LANDMARK_COUNT = 39;
@@ -78,5 +79,9 @@ export function createFakePoseModels() {
     poses = nextPoses;
   }
 
-  return { readFrameRegion, models: { runDetector, runLandmarks }, setPoses };
+  function readLuminance() {
+    return drawLuminanceGrid({ plateY: poses[0]?.left.shoulder.y });
+  }
+
+  return { readFrameRegion, readLuminance, models: { runDetector, runLandmarks }, setPoses };
 }

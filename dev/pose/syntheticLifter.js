@@ -50,5 +50,12 @@ export function buildFrame({ liftId, progress, timestampMs, yawDeg = 0 }) {
     left: mapValues(figure.left, (point) => buildJoint(point, HALF_BODY_WIDTH_M)),
     right: mapValues(figure.right, (point) => buildJoint(point, -HALF_BODY_WIDTH_M)),
   };
-  return { timestampMs, aspectRatio: ASPECT_RATIO, brightness: 0.4, pose };
+  return {
+    timestampMs,
+    aspectRatio: ASPECT_RATIO,
+    brightness: 0.4,
+    movingBlocks: [],
+    pose,
+    presence: 1,
+  };
 }

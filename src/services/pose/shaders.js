@@ -7,36 +7,57 @@ void main() {
   gl_Position = vec4(2.0 * position - 1.0, 0.0, 1.0);
 }`;
 
-// origin, xAxis and yAxis span the sampled area in texture coordinates. Outside the frame is black.
 const FRAGMENT_HEADER = `#version 300 es
 precision highp float;
 precision highp int;
-uniform sampler2D frame;
+uniform sampler2D source;
+in vec2 targetPoint;
+out vec4 color;`;
+
+// origin, xAxis and yAxis span the sampled area in texture coordinates. Outside the frame is black.
+const SAMPLE_AREA_SOURCE = `
 uniform vec2 origin;
 uniform vec2 xAxis;
 uniform vec2 yAxis;
-in vec2 targetPoint;
-out vec4 color;
 
-vec3 sampleFrame(vec2 point) {
+vec3 sampleArea(vec2 point) {
   vec2 texturePoint = origin + point.x * xAxis + point.y * yAxis;
-  return texture(frame, texturePoint).rgb * float(texturePoint == clamp(texturePoint, 0.0, 1.0));
+  return texture(source, texturePoint).rgb * float(texturePoint == clamp(texturePoint, 0.0, 1.0));
 }`;
 
-export const PREVIEW_SHADER = `${FRAGMENT_HEADER}
+// An RGBA8 texel holds the bytes of one float32. readPixels therefore returns a finished tensor,
+// and no JavaScript runs per pixel.
+const ENCODE_FLOAT_SOURCE = `
+vec4 encodeFloat(float value) {
+  uint bits = floatBitsToUint(value);
+  return vec4(uvec4(bits, bits >> 8, bits >> 16, bits >> 24) & 255u) / 255.0;
+}`;
+
+export const AREA_SHADER = `${FRAGMENT_HEADER}${SAMPLE_AREA_SOURCE}
 void main() {
-  color = vec4(sampleFrame(vec2(targetPoint.x, 1.0 - targetPoint.y)), 1.0);
+  color = vec4(sampleArea(targetPoint), 1.0);
 }`;
 
-// Each RGBA8 texel holds the bytes of one float32, and three texels make a pixel. readPixels
-// therefore returns the model's input tensor, and no JavaScript runs per pixel.
-export const CROP_SHADER = `${FRAGMENT_HEADER}
-uniform float sizePx;
+// Each pixel of the source becomes three texels: red, green and blue.
+export const TENSOR_SHADER = `${FRAGMENT_HEADER}${ENCODE_FLOAT_SOURCE}
 uniform float normalizationMin;
 
 void main() {
   ivec2 texel = ivec2(gl_FragCoord.xy);
-  vec3 pixel = sampleFrame((vec2(texel.x / 3, texel.y) + 0.5) / sizePx);
-  uint bits = floatBitsToUint(mix(normalizationMin, 1.0, pixel[texel.x % 3]));
-  color = vec4(uvec4(bits, bits >> 8, bits >> 16, bits >> 24) & 255u) / 255.0;
+  int column = int(gl_FragCoord.x / 3.0);
+  vec3 pixel = texelFetch(source, ivec2(column, texel.y), 0).rgb;
+  vec3 channelMask = vec3(equal(ivec3(texel.x - 3 * column), ivec3(0, 1, 2)));
+  color = encodeFloat(mix(normalizationMin, 1.0, dot(pixel, channelMask)));
+}`;
+
+// A cell covers many of the camera's pixels, so it is the mean of 3×3 samples.
+export const LUMINANCE_SHADER = `${FRAGMENT_HEADER}${SAMPLE_AREA_SOURCE}${ENCODE_FLOAT_SOURCE}
+uniform vec2 cellSize;
+
+void main() {
+  vec3 sum = vec3(0.0);
+  for (int row = -1; row <= 1; row++)
+    for (int column = -1; column <= 1; column++)
+      sum += sampleArea(targetPoint + cellSize * vec2(column, row) / 3.0);
+  color = encodeFloat((sum.r + sum.g + sum.b) / 27.0);
 }`;

@@ -12,12 +12,12 @@ export function startFrameLoop({ renderer, models, target, onFrame, onError }) {
   let isStopped = false;
   let isTracking = false;
   let previousDrawMs = -Infinity;
-  let previousBrightness = 0;
 
   const tracker = createPoseTracker({
     models,
     target,
     aspectRatio: renderer.aspectRatio,
+    readLuminance: renderer.readLuminance,
     readFrameRegion(...parameters) {
       // readPixels never returns once the context is suspended or destroyed.
       if (isStopped) throw new Error('readFrameRegion was called after the frame loop stopped');
@@ -43,11 +43,7 @@ export function startFrameLoop({ renderer, models, target, onFrame, onError }) {
     isTracking = true;
     const frame = await tracker.trackFrame(timestampMs);
     isTracking = false;
-
-    // No event announces a camera frame. Sensor noise changes the brightness of each new one,
-    // whereas a texture that is still empty stays at 0, and a frozen one at its last value.
-    if (!isStopped && frame.brightness !== previousBrightness) onFrame(frame);
-    previousBrightness = frame.brightness;
+    if (!isStopped && !frame.isFrozen) onFrame(frame);
   }
 
   function handleAnimationFrame(timestampMs) {

@@ -16,3 +16,15 @@ export function calculateMedian(values) {
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
+
+/** Returns the `value` at which half of the entries' `weight` is reached, or 0 without entries. */
+export function calculateWeightedMedian(entries) {
+  let remainingWeight = entries.reduce((sum, { weight }) => sum + weight, 0) / 2;
+  for (const { value, weight } of [...entries].sort(
+    (first, second) => first.value - second.value,
+  )) {
+    remainingWeight -= weight;
+    if (remainingWeight <= 0) return value;
+  }
+  return 0;
+}

@@ -1,84 +1,90 @@
-import isEqual from 'lodash/isEqual';
-import { createSampler } from './createSampler';
-import { createStrokeDetector } from './createStrokeDetector';
-import { findCandidate } from './findCandidate';
-import { createEntryDetector, findFrameProblem, findStartProblem } from './framing';
+import { createMotionSampler } from './createMotionSampler';
+import { createPoseSampler } from './createPoseSampler';
+import { createRepLog } from './createRepLog';
+import { createSegment } from './createSegment';
+import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
+import { createEntryDetector, findFrameProblem, findStartProblem, isDark } from './framing';
 import { LIFTS } from './lifts';
-import { measureRep } from './measureRep';
+import { createLoadCheck, hasWalkedAway } from './loadRules';
+import { isMotionRep } from './motionRules';
 import { measurePose, mergeSides } from './poseMeasures';
-import { hasLeftLoad, isRep, isRepFinal } from './repRules';
+import { isPoseRep } from './poseRules';
 
-const MAX_GAP_MS = 1000;
-const MAX_REP_DURATION_MS = 15_000;
+const MAX_POSE_GAP_MS = 1000;
+const MAX_OCCLUSION_MS = 3000;
 
-/** A segment is a run of usable frames. No rep spans two segments. */
-function createSegment(lift) {
-  const createSample = createSampler(lift);
-  const detectStrokes = createStrokeDetector(lift.minTravelM);
-  const history = [];
-
-  /** Returns the candidate rep after `measurement`, or null. */
-  function addMeasurement(measurement, timestampMs) {
-    const sample = createSample(measurement, timestampMs);
-    history.push(sample);
-    while (timestampMs - history[0].timestampMs > MAX_REP_DURATION_MS) history.shift();
-    return findCandidate(lift, detectStrokes(sample), history);
-  }
-
-  return { history, addMeasurement };
-}
-
-/** Counts the reps of one set from the tracker's frames, without look-ahead. */
+/**
+ * Counts the reps of one set from the tracker's frames, without look-ahead. The load's height is
+ * followed in the pose and in the picture's movement, and either signal can count a rep.
+ */
 export function createRepCounter(liftId) {
   const lift = LIFTS[liftId];
   if (!lift) throw new RangeError(`liftId must be a key of LIFTS, received ${liftId}`);
 
   const isEntering = createEntryDetector();
-  let segment = null;
-  let reps = [];
-  let lastCount = null;
+  const acceptLoad = createLoadCheck();
+  const repLog = createRepLog(lift);
+  let poseSegment = null;
+  let motionSegment = null;
+  let lastSeenMs = -Infinity;
 
-  // A rep is counted before its strokes end, so later frames revise its figures.
-  function reviseLastRep(candidate, history) {
-    if (hasLeftLoad(lift, candidate, history)) {
-      reps = reps.slice(0, -1);
-      segment = null;
-    } else if (!isRepFinal(lift, history.at(-1).timestampMs - lastCount.timestampMs)) {
-      const rep = measureRep(lift, candidate);
-      if (!isEqual(rep, reps.at(-1))) reps = [...reps.slice(0, -1), rep];
-    }
+  function saveRep(signal, candidate, timestampMs) {
+    const shouldCheckLoad = lift.isLoadOnFloor && repLog.isNewRep(signal, candidate);
+    if (shouldCheckLoad && !acceptLoad(candidate, motionSegment.history)) return;
+    repLog.saveCandidate(signal, candidate, timestampMs);
   }
 
-  function updateReps(candidate, history) {
-    const { timestampMs } = history.at(-1);
-    const turningPoint = candidate.lifting.from;
-    if (turningPoint === lastCount?.turningPoint) {
-      reviseLastRep(candidate, history);
-    } else if (isRep(lift, candidate, timestampMs)) {
-      reps = [...reps, measureRep(lift, candidate)];
-      lastCount = { turningPoint, timestampMs };
+  function followMotion(frame, measurement) {
+    const { timestampMs } = frame;
+    if (isDark(frame) || timestampMs - lastSeenMs > MAX_OCCLUSION_MS) motionSegment = null;
+    if (measurement) {
+      lastSeenMs = timestampMs;
+      motionSegment ??= createSegment(lift, createMotionSampler(lift));
     }
+    const candidate = motionSegment?.addFrame(frame, measurement);
+    if (!candidate || timestampMs - lastSeenMs > MAX_POSE_GAP_MS) return;
+
+    const isRep =
+      repLog.hasCandidate('motion', candidate) ||
+      (isMotionRep(lift, candidate, timestampMs) &&
+        !isRefutedByPose(lift, candidate, motionSegment.history));
+    if (isRep) saveRep('motion', candidate, timestampMs);
+  }
+
+  function followPose(frame, measurement) {
+    poseSegment ??= createSegment(lift, createPoseSampler());
+    const candidate = poseSegment.addFrame(frame, measurement);
+    if (!candidate) return;
+
+    const isCounted = repLog.hasCandidate('pose', candidate);
+    if (isCounted && lift.isLoadOnFloor && hasWalkedAway(lift, candidate, poseSegment.history)) {
+      repLog.withdrawLastRep();
+      poseSegment = null;
+      return;
+    }
+    const isRep =
+      isCounted ||
+      (isPoseRep(lift, candidate, frame.timestampMs) &&
+        !(motionSegment && isRefutedByMotion(lift, candidate, motionSegment.history)));
+    if (isRep) saveRep('pose', candidate, frame.timestampMs);
   }
 
   /** Returns `{ status, progress, reps }`. `reps` keeps its identity until a rep changes. */
   function processFrame(frame) {
-    if (segment && frame.timestampMs - segment.history.at(-1).timestampMs > MAX_GAP_MS)
-      segment = null;
+    if (poseSegment && frame.timestampMs - poseSegment.history.at(-1).timestampMs > MAX_POSE_GAP_MS)
+      poseSegment = null;
 
-    const pose = isEntering(frame) ? null : frame.pose;
-    const measurement = pose && measurePose(lift, pose);
-    const findProblem = segment ? findFrameProblem : findStartProblem;
-    const problem = findProblem(lift, frame, measurement);
-    if (!problem) {
-      segment ??= createSegment(lift);
-      const candidate = segment.addMeasurement(measurement, frame.timestampMs);
-      if (candidate) updateReps(candidate, segment.history);
-    }
+    const measurement = frame.pose && measurePose(lift, frame.pose);
+    if (lift.canPlatesHideBody) followMotion(frame, measurement);
+
+    const findProblem = poseSegment ? findFrameProblem : findStartProblem;
+    const problem = findProblem(lift, frame, isEntering(frame) ? null : measurement);
+    if (!problem) followPose(frame, measurement);
 
     return {
-      status: segment ? 'counting' : (problem ?? 'outOfPosition'),
-      progress: segment?.history.at(-1).progress ?? 0,
-      reps,
+      status: poseSegment ? 'counting' : (problem ?? 'outOfPosition'),
+      progress: poseSegment?.history.at(-1).progress ?? 0,
+      reps: repLog.getReps(),
     };
   }
 
@@ -86,7 +92,7 @@ export function createRepCounter(liftId) {
   const target = {
     liftId,
     isTorsoStationary: lift.isTorsoStationary,
-    isLocked: () => reps.length > 0,
+    isLocked: () => repLog.getReps().length > 0,
     isInPosture: (pose) => lift.isInPosture(mergeSides(pose)),
   };
 

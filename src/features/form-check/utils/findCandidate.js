@@ -2,12 +2,18 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import { calculateMedian, interpolate } from '../../../shared/utils/signalMath';
 import { measureTravelM } from './createStrokeDetector';
+import { selectSamples } from './selectSamples';
 
 // Pauses blur both ends of a stroke, so only the middle 80% of its travel is timed. That takes
 // 59% of a sinusoidal movement's time and 80% of a uniform one's.
 const TIMED_FRACTIONS = range(1, 10).map((tenths) => tenths / 10);
 const TIMED_DURATION_SHARE = 0.7;
 const MAX_INTERVAL_RATIO = 3;
+
+/** Returns the strokes that complete a rep, in order. */
+export function listRepStrokes({ startPosition }, { lifting, lowering }) {
+  return startPosition === 'top' ? [lowering, lifting] : [lifting];
+}
 
 function getFraction({ from, to }, { heightM }) {
   return (heightM - from.heightM) / (to.heightM - from.heightM);
@@ -34,9 +40,7 @@ function measureDurationSec(crossings) {
 /** Returns null when the stroke began to move before the oldest sample of `history`. */
 function measureStroke(stroke, history) {
   const { from, to } = stroke;
-  const samples = history.filter(
-    ({ timestampMs }) => timestampMs >= from.timestampMs && timestampMs <= to.timestampMs,
-  );
+  const samples = selectSamples(history, from.timestampMs, to.timestampMs);
   const startIndex = samples.findLastIndex(
     (sample) => getFraction(stroke, sample) < TIMED_FRACTIONS[0],
   );
@@ -47,6 +51,7 @@ function measureStroke(stroke, history) {
   return {
     from,
     to,
+    direction: stroke.isRising ? 1 : -1,
     progressValues: [from, ...samples].map(({ progress }) => progress),
     movingSamples: laterSamples.slice(0, crossings.at(-1).index + 1),
     travelM: measureTravelM(stroke),

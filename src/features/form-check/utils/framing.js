@@ -4,9 +4,13 @@ const REQUIRED_JOINTS = { leg: ['hip', 'knee'], arm: ['shoulder', 'elbow'] };
 const MIN_EDGE_DISTANCE = -0.05;
 const ENTRY_EDGE_DISTANCE = 0.18;
 const ENTRY_VISIBILITY = 0.6;
-const MIN_ABSENCE_MS = 1000;
-const ENTRY_DURATION_MS = 500;
+const MIN_ABSENCE_MS = 2000;
+const ENTRY_DURATION_MS = 1200;
 const MAX_TOP_START_PROGRESS = 0.55;
+
+export function isDark({ brightness }) {
+  return brightness < MIN_BRIGHTNESS;
+}
 
 /** Returns the frame heights from the limb to the nearest edge, which are negative outside it. */
 function measureEdgeDistance({ limb }, { aspectRatio }, { joints }) {
@@ -16,7 +20,7 @@ function measureEdgeDistance({ limb }, { aspectRatio }, { joints }) {
 
 /** Returns why `frame` cannot be counted ('dark', 'outOfFrame' or 'outOfPosition'), or null. */
 export function findFrameProblem(lift, frame, measurement) {
-  if (frame.brightness < MIN_BRIGHTNESS) return 'dark';
+  if (isDark(frame)) return 'dark';
   if (!measurement || measureEdgeDistance(lift, frame, measurement) < MIN_EDGE_DISTANCE)
     return 'outOfFrame';
   return lift.isInPosture(measurement.joints) ? null : 'outOfPosition';

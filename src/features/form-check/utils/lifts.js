@@ -36,7 +36,7 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
  * @property [isTorsoStationary] A bench holds the torso, so the tracker can reuse an earlier crop.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
- * @property [canPlatesHideLegs] The shoulders' movement in the picture can replace the signal.
+ * @property [canPlatesHideBody] The movement in the picture is counted as well as the pose.
  * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
  */
 export const LIFTS = {
@@ -51,7 +51,7 @@ export const LIFTS = {
     base: { joint: 'ankle', maxDriftM: { x: 0.4, y: 0.8 } },
     limb: 'leg',
     isSideViewRequired: true,
-    canPlatesHideLegs: true,
+    canPlatesHideBody: true,
   },
   deadlift: {
     startPosition: 'bottom',
@@ -63,7 +63,7 @@ export const LIFTS = {
     isInKeyPosture: isLeaning,
     base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
-    canPlatesHideLegs: true,
+    canPlatesHideBody: true,
     isLoadOnFloor: true,
   },
   'romanian-deadlift': {
@@ -76,7 +76,7 @@ export const LIFTS = {
     base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
     isSideViewRequired: true,
-    canPlatesHideLegs: true,
+    canPlatesHideBody: true,
   },
   'bench-press': {
     startPosition: 'top',
@@ -88,6 +88,7 @@ export const LIFTS = {
     base: { joint: 'shoulder', maxDriftM: { x: 0.25, y: 0.25 } },
     limb: 'arm',
     isTorsoStationary: true,
+    canPlatesHideBody: true,
     isSideViewRequired: true,
   },
   'overhead-press': {
@@ -99,6 +100,7 @@ export const LIFTS = {
     isInPosture: (joints) => isUpright(joints) && hasHandsUp(joints),
     base: { joint: 'hip', maxDriftM: { x: 0.3, y: 0.4 } },
     limb: 'arm',
+    canPlatesHideBody: true,
   },
   'push-up': {
     startPosition: 'top',
@@ -122,6 +124,7 @@ export const LIFTS = {
     limb: 'leg',
     isUnilateral: true,
     isSideViewRequired: true,
+    canPlatesHideBody: true,
   },
   'pull-up': {
     startPosition: 'bottom',

@@ -1,6 +1,8 @@
 import clamp from 'lodash/clamp';
+import mapValues from 'lodash/mapValues';
 import { roundTo } from '../../../shared/utils/numbers';
 import { calculateMedian } from '../../../shared/utils/signalMath';
+import { listRepStrokes } from './findCandidate';
 
 const MIN_MEASURABLE_VISIBILITY = 0.6;
 const MIN_SIDE_VIEW_ANGLE_DEG = 20;
@@ -14,19 +16,25 @@ function canMeasureRange(lift, samples) {
 }
 
 /** Returns the share of the standard that the rep covered. Movement beyond it adds nothing. */
-function measureRomPct(lift, { lifting, lowering }) {
-  const strokes = lift.startPosition === 'top' ? [lowering, lifting] : [lifting];
-  const values = strokes.flatMap(({ progressValues }) => progressValues);
+function measureRomPct(lift, candidate) {
+  const values = listRepStrokes(lift, candidate).flatMap(({ progressValues }) => progressValues);
   return Math.round(100 * (clamp(Math.max(...values), 0, 1) - clamp(Math.min(...values), 0, 1)));
 }
 
-/** Returns the figures of a rep. `liftingSpeed` is in metres per second. */
-export function measureRep(lift, candidate) {
-  const { lifting, lowering } = candidate;
+const measureLiftingSpeed = ({ lifting }) => roundTo(lifting.travelM / lifting.durationSec, 2);
+
+/**
+ * Returns the figures of a rep from the `candidates` of the signals that counted it. `liftingSpeeds`
+ * has metres per second for each, because perspective gives the two signals different scales.
+ */
+export function measureRep(lift, candidates) {
+  const { pose, motion } = candidates;
+  const { lifting, lowering } = motion ?? pose;
+  const hasRange = pose && canMeasureRange(lift, pose.lifting.movingSamples);
   return {
-    romPct: canMeasureRange(lift, lifting.movingSamples) ? measureRomPct(lift, candidate) : null,
+    romPct: hasRange ? measureRomPct(lift, pose) : null,
     loweringSec: lowering && roundTo(lowering.durationSec, 1),
     liftingSec: roundTo(lifting.durationSec, 1),
-    liftingSpeed: roundTo(lifting.travelM / lifting.durationSec, 2),
+    liftingSpeeds: mapValues(candidates, measureLiftingSpeed),
   };
 }

@@ -15,11 +15,11 @@ function averageField(reps, field) {
   return values.length > 0 ? mean(values) : null;
 }
 
-/** Returns the lifting speed that the last rep has lost against the faster of the first two. */
-function calculateSlowdownPct(reps) {
-  if (reps.length < MIN_SLOWDOWN_REP_COUNT) return null;
-  const speeds = reps.map(({ liftingSpeed }) => liftingSpeed);
+/** Returns the speed in `signal` that the last rep has lost against the faster of the first two. */
+function calculateSlowdownPct(reps, signal) {
+  const speeds = reps.map(({ liftingSpeeds }) => liftingSpeeds[signal]);
   const baselineSpeed = max(speeds.slice(0, BASELINE_REP_COUNT));
+  if (reps.length < MIN_SLOWDOWN_REP_COUNT || !baselineSpeed || !speeds.at(-1)) return null;
   return Math.max(0, Math.round(100 * (1 - speeds.at(-1) / baselineSpeed)));
 }
 
@@ -33,6 +33,6 @@ export function summarizeSet(reps) {
     unmeasuredRepCount: reps.filter(({ romPct }) => romPct === null).length,
     loweringSec: averageField(reps, 'loweringSec'),
     liftingSec: averageField(reps, 'liftingSec'),
-    slowdownPct: calculateSlowdownPct(reps),
+    slowdownPct: calculateSlowdownPct(reps, 'motion') ?? calculateSlowdownPct(reps, 'pose'),
   };
 }

@@ -3,8 +3,10 @@ import { LIFT_GUIDES } from './liftGuides';
 import { LIFTS } from './lifts';
 import { summarizeSet } from './summarizeSet';
 
+const toPoseSpeeds = (speeds) => speeds.map((speed) => ({ pose: speed }));
+
 function summarizeValues(field, values) {
-  const defaults = { romPct: 100, loweringSec: 1, liftingSec: 1, liftingSpeed: 1 };
+  const defaults = { romPct: 100, loweringSec: 1, liftingSec: 1, liftingSpeeds: { pose: 1 } };
   return summarizeSet(values.map((value) => ({ ...defaults, [field]: value })));
 }
 
@@ -30,7 +32,13 @@ describe('summarizeSet', () => {
     [[1, 1, 1.2], 0],
     [[1, 0.5], null],
   ])('lifting speeds of %j give a slowdown of %j', (speeds, slowdownPct) => {
-    expect(summarizeValues('liftingSpeed', speeds).slowdownPct).toBe(slowdownPct);
+    expect(summarizeValues('liftingSpeeds', toPoseSpeeds(speeds)).slowdownPct).toBe(slowdownPct);
+  });
+
+  test('does not compare the speeds of different signals', () => {
+    const speeds = [{ motion: 1 }, { motion: 1 }, { pose: 0.5 }];
+
+    expect(summarizeValues('liftingSpeeds', speeds).slowdownPct).toBeNull();
   });
 });
 
@@ -49,7 +57,7 @@ describe('buildCues', () => {
   });
 
   test('mentions a slowdown of 20%', () => {
-    expect(listCueTitles('liftingSpeed', [1, 1, 0.8])).toContain('You slowed down');
+    expect(listCueTitles('liftingSpeeds', toPoseSpeeds([1, 1, 0.8]))).toContain('You slowed down');
   });
 });
 

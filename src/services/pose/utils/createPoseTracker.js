@@ -1,12 +1,11 @@
 import maxBy from 'lodash/maxBy';
-import mean from 'lodash/mean';
 import partition from 'lodash/partition';
+import { createPictureAnalyzer } from './createPictureAnalyzer';
 import { createStableRegionFilter } from './createStableRegionFilter';
 import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
 import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
 
-const BRIGHTNESS_INPUT = { sizePx: 16, normalizationMin: 0 };
 const MIN_RELIABLE_PRESENCE = 0.95;
 const REGION_TIMEOUT_MS = 500;
 const SEARCH_INTERVAL_MS = 1000;
@@ -16,11 +15,11 @@ const UNRELIABLE_SCORE_WEIGHT = 0.4;
 /**
  * Follows one person through the frames that `readFrameRegion(region, sizePx, normalizationMin)`
  * supplies. Until `target.isLocked()`, it moves to whoever is larger, nearer the centre and
- * `target.isInPosture(pose)`.
+ * `target.isInPosture(pose)`. `readLuminance()` supplies the whole frame as a LUMINANCE_GRID.
  */
-export function createPoseTracker({ readFrameRegion, models, aspectRatio, target }) {
+export function createPoseTracker({ readFrameRegion, readLuminance, models, aspectRatio, target }) {
   const outerRegion = getCenteredRegion(aspectRatio, Math.max(aspectRatio, 1));
-  const innerRegion = getCenteredRegion(aspectRatio, Math.min(aspectRatio, 1));
+  const analyzePicture = createPictureAnalyzer({ readLuminance, aspectRatio });
   const filterRegion = createStableRegionFilter();
   let stableRegion = null;
   let trackedRegion = null;
@@ -93,9 +92,9 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     return improveEstimate(estimate);
   }
 
-  /** Returns `{ timestampMs, aspectRatio, brightness, pose }`. `pose` is null without a person. */
+  /** Returns the frame's pose and movement. Without a person, `pose` is null and `presence` is 0. */
   async function trackFrame(timestampMs) {
-    const brightness = mean(readInput(innerRegion, BRIGHTNESS_INPUT));
+    const picture = analyzePicture(timestampMs);
     const estimate = await findPerson(timestampMs);
     if (estimate) {
       // The region is not smoothed: the model leans towards its crop, so any lag compounds.
@@ -106,7 +105,8 @@ export function createPoseTracker({ readFrameRegion, models, aspectRatio, target
     }
     if (target.isTorsoStationary)
       stableRegion = filterRegion(isReliable(estimate) ? estimate.region : null, timestampMs);
-    return { timestampMs, aspectRatio, brightness, pose: estimate?.pose ?? null };
+    const { pose = null, presence = 0 } = estimate ?? {};
+    return { ...picture, timestampMs, aspectRatio, pose, presence };
   }
 
   return { trackFrame };

@@ -1,4 +1,4 @@
-import { measureDriftM, measureWalkedDistanceM } from './drift';
+import { measureDriftM } from './drift';
 
 const MIN_REP_DURATION_MS = 400;
 const MIN_RETURN_FRACTION = 0.65;
@@ -6,16 +6,13 @@ const MAX_RETURNED_PROGRESS = 0.1;
 const FULL_PROGRESS = 0.95;
 const PEAK_DELAY_MS = 200;
 const MAX_UNRACK_TRAVEL_RATIO = 1.5;
-const MIN_UNRACK_PAUSE_MS = 1500;
-const MAX_LOCKOUT_DELAY_MS = 1500;
-const WALK_WINDOW_MS = 1200;
-const MIN_WALKED_DISTANCE_M = 0.7;
+const MIN_UNRACK_DURATION_MS = 2000;
 
 /** Getting under a racked bar is a shallow dip, a pause to brace, and a short lift. */
 function isUnracking(lift, { lifting, lowering }) {
   return (
-    lifting.travelM < MAX_UNRACK_TRAVEL_RATIO * lift.minTravelM &&
-    lifting.startMs - lowering.endMs > MIN_UNRACK_PAUSE_MS
+    Math.min(lowering.travelM, lifting.travelM) < MAX_UNRACK_TRAVEL_RATIO * lift.minTravelM &&
+    lifting.endMs - lowering.endMs > MIN_UNRACK_DURATION_MS
   );
 }
 
@@ -42,11 +39,11 @@ function hasPassedKeyPosture({ isInKeyPosture }, { movingSamples }) {
   return !isInKeyPosture || movingSamples.some(({ joints }) => isInKeyPosture(joints));
 }
 
-function hasStationaryBase({ base: { joint, maxDriftM } }, { movingSamples }) {
+export function hasStationaryBase({ base: { joint, maxDriftM } }, { movingSamples }) {
   return ['x', 'y'].every((axis) => measureDriftM(movingSamples, joint, axis) <= maxDriftM[axis]);
 }
 
-export function isRep(lift, candidate, timestampMs) {
+export function isPoseRep(lift, candidate, timestampMs) {
   const isComplete =
     lift.startPosition === 'top'
       ? isCompleteFromTop(lift, candidate)
@@ -56,24 +53,5 @@ export function isRep(lift, candidate, timestampMs) {
     hasReachedMinProgress(lift, candidate.lifting) &&
     hasPassedKeyPosture(lift, candidate.lifting) &&
     hasStationaryBase(lift, candidate.lifting)
-  );
-}
-
-/** A rep that ends at the top is soon final, or walking to the rack would prolong its lifting. */
-export function isRepFinal(lift, msSinceCount) {
-  return lift.startPosition === 'top' && msSinceCount > MAX_LOCKOUT_DELAY_MS;
-}
-
-/** The model cannot see the bar, but a lifter who stands up and walks off has left it behind. */
-export function hasLeftLoad(lift, { lifting, lowering }, history) {
-  if (!lift.isLoadOnFloor || lowering) return false;
-  if (!hasStationaryBase(lift, lifting)) return true;
-
-  const windowStartMs = history.at(-1).timestampMs - WALK_WINDOW_MS;
-  if (windowStartMs < lifting.endMs) return false;
-  const samples = history.filter(({ timestampMs }) => timestampMs >= windowStartMs);
-  return (
-    samples.every(({ progress }) => progress >= lift.minProgress) &&
-    measureWalkedDistanceM(samples) >= MIN_WALKED_DISTANCE_M
   );
 }

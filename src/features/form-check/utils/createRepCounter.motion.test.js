@@ -1,0 +1,101 @@
+import {
+  addPlateMotion,
+  buildSetFrames,
+  countFrames,
+  getRamp,
+  overrideBetween,
+} from '../../../../test/poseFixtures';
+
+const buildThreeReps = (liftId, fps) => buildSetFrames({ liftId, repRanges: [1, 1, 1], fps });
+
+/** Freezes the pose, as the model reports it for a lifter behind a plate or at rest. */
+function freezePose(frames, presence) {
+  return overrideBetween(frames, 0, Infinity, { pose: frames[0].pose, presence });
+}
+
+test.each(['squat', 'deadlift', 'bench-press'])(
+  'counts a %s that both signals see once',
+  (liftId) => {
+    const { reps } = countFrames(liftId, addPlateMotion(buildThreeReps(liftId)));
+
+    const signalsByRep = reps.map(({ liftingSpeeds }) => Object.keys(liftingSpeeds).sort());
+    expect(signalsByRep).toEqual(Array(3).fill(['motion', 'pose']));
+  },
+);
+
+describe('when a plate hides the lifter', () => {
+  const buildHiddenSet = (liftId, fps) =>
+    freezePose(addPlateMotion(buildThreeReps(liftId, fps)), 0.6);
+
+  test.each([
+    ['squat', 8],
+    ['squat', 30],
+    ['bench-press', 15],
+  ])('counts the %s from the plate at %i frames a second', (liftId, fps) => {
+    expect(countFrames(liftId, buildHiddenSet(liftId, fps)).reps).toHaveLength(3);
+  });
+
+  test('reports no range of motion', () => {
+    expect(countFrames('squat', buildHiddenSet('squat')).reps[0].romPct).toBeNull();
+  });
+
+  test('keeps a rep in which the model loses the lifter for over a second', () => {
+    const frames = overrideBetween(addPlateMotion(buildThreeReps('squat')), 3400, 4500, {
+      pose: null,
+    });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(3);
+  });
+});
+
+describe('movements that are not reps', () => {
+  const squatFrames = addPlateMotion(buildThreeReps('squat'));
+
+  test("ignores someone else's plate beside a lifter who is seen to stand still", () => {
+    expect(countFrames('squat', freezePose(squatFrames, 1)).reps).toEqual([]);
+  });
+
+  test.each([{ pose: null }, { brightness: 0.02 }])(
+    'ignores a moving plate once frames have %j',
+    (overrides) => {
+      const frames = overrideBetween(squatFrames, 500, Infinity, overrides);
+
+      expect(countFrames('squat', frames).reps).toEqual([]);
+    },
+  );
+
+  test('ignores an uncertain pose that moves in a still picture', () => {
+    const frames = overrideBetween(buildThreeReps('squat'), 0, Infinity, { presence: 0.6 });
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+});
+
+describe('after a deadlift', () => {
+  function buildTwoRises({ secondRiseMs, loweringStartMs = 9000 }) {
+    const getProgress = (ms) =>
+      getRamp(ms, 1000, 3000) -
+      getRamp(ms, 3500, 4500) +
+      getRamp(ms, 5000, 5000 + secondRiseMs) -
+      getRamp(ms, loweringStartMs, loweringStartMs + 1000);
+    return addPlateMotion(buildSetFrames({ liftId: 'deadlift', getProgress, durationMs: 9000 }));
+  }
+
+  test('ignores standing up without the plates', () => {
+    const frames = overrideBetween(buildTwoRises({ secondRiseMs: 2000 }), 4800, Infinity, {
+      movingBlocks: [],
+    });
+
+    expect(countFrames('deadlift', frames).reps).toHaveLength(1);
+  });
+
+  test('does not count a much faster rise at the top', () => {
+    expect(countFrames('deadlift', buildTwoRises({ secondRiseMs: 600 })).reps).toHaveLength(1);
+  });
+
+  test('counts a much faster rise once the plates come down', () => {
+    const frames = buildTwoRises({ secondRiseMs: 600, loweringStartMs: 7000 });
+
+    expect(countFrames('deadlift', frames).reps).toHaveLength(2);
+  });
+});

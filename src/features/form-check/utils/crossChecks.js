@@ -1,0 +1,54 @@
+// Each signal's candidate rep is checked against the other signal, as kept in `motionHistory`.
+import sumBy from 'lodash/sumBy';
+import { listRepStrokes } from './findCandidate';
+import { selectStrokeSamples } from './selectSamples';
+
+const MAX_OUT_OF_POSITION_SHARE = 0.5;
+const MIN_TRACKED_SHARE = 0.85;
+const MIN_POSE_TRAVEL_RATIO = 0.75;
+const MIN_CONFIRMING_TRAVEL_RATIO = 0.25;
+const SETUP_WINDOW_MS = 550;
+const MAX_SETUP_PROGRESS = 0.5;
+const MIN_SETUP_SHARE = 0.4;
+
+const getShare = (samples, predicate) => samples.filter(predicate).length / samples.length;
+const isTracked = (sample) => sample.isTracked;
+const isOutOfPosition = (sample) => sample.isTracked && !sample.isUsable;
+const isInStartPosition = (sample) =>
+  sample.isUsable && sample.isTracked && sample.progress <= MAX_SETUP_PROGRESS;
+
+/** Someone who walks away from the camera also rises in the picture, but was never set up. */
+function hasSetUp({ startPosition }, { lifting: { startMs } }, motionHistory) {
+  if (startPosition === 'top') return true;
+  const samples = selectStrokeSamples(motionHistory, {
+    startMs: startMs - SETUP_WINDOW_MS,
+    endMs: startMs,
+  });
+  return getShare(samples, isInStartPosition) >= MIN_SETUP_SHARE;
+}
+
+/** What moves is someone or something else when the lifter is seen clearly and does not lift. */
+export function isRefutedByPose(lift, candidate, motionHistory) {
+  const samples = listRepStrokes(lift, candidate).flatMap(({ movingSamples }) => movingSamples);
+  if (!samples.some(({ isUsable }) => isUsable)) return true;
+  if (!hasSetUp(lift, candidate, motionHistory)) return true;
+  if (getShare(samples, isOutOfPosition) > MAX_OUT_OF_POSITION_SHARE) return true;
+  if (getShare(samples, isTracked) < MIN_TRACKED_SHARE) return false;
+
+  const heightsM = samples.filter(isTracked).map(({ poseHeightM }) => poseHeightM);
+  return Math.max(...heightsM) - Math.min(...heightsM) < MIN_POSE_TRAVEL_RATIO * lift.minTravelM;
+}
+
+function isConfirmedByMotion(lift, stroke, motionHistory) {
+  const samples = selectStrokeSamples(motionHistory, stroke);
+  const travelM = stroke.direction * sumBy(samples, 'riseM');
+  return travelM >= MIN_CONFIRMING_TRAVEL_RATIO * lift.minTravelM;
+}
+
+/** An uncertain pose jumps about, so the picture has to move with each of its strokes. */
+export function isRefutedByMotion(lift, candidate, motionHistory) {
+  const strokes = listRepStrokes(lift, candidate);
+  const samples = strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
+  if (getShare(samples, isTracked) >= MIN_TRACKED_SHARE) return false;
+  return !strokes.every((stroke) => isConfirmedByMotion(lift, stroke, motionHistory));
+}

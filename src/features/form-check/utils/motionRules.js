@@ -1,0 +1,53 @@
+import sumBy from 'lodash/sumBy';
+import { calculateWeightedMedian } from '../../../shared/utils/signalMath';
+
+const MIN_TRAVEL_RATIO = 1.5;
+const MIN_STROKE_MS = 250;
+const HALF_STRENGTH_WEIGHT = 0.15;
+const MIN_CLARITY = 0.48;
+const MIN_SHARE_BELOW_HANDS = 0.25;
+const MIN_RETURNED_SHARE = 0.65;
+const LOCKOUT_DELAY_MS = 300;
+
+/** Samples count by their travel, so that a sticking point does not weaken the stroke. */
+function measureTypicalRisingWeight(samples) {
+  return calculateWeightedMedian(
+    samples.slice(1).map(({ risingWeight, heightM }, index) => ({
+      value: risingWeight,
+      weight: Math.abs(heightM - samples[index].heightM),
+    })),
+  );
+}
+
+/** A load moves many blocks one way. Walking and a shaken camera move blocks both ways. */
+function isClearStroke(lift, { direction, travelM, movingSamples, startMs, endMs }) {
+  const agreeingShare =
+    (direction * sumBy(movingSamples, 'risingWeight')) / sumBy(movingSamples, 'totalWeight');
+  const weight = Math.max(0, direction * measureTypicalRisingWeight(movingSamples));
+  const strength = weight / (weight + HALF_STRENGTH_WEIGHT);
+  return (
+    travelM >= MIN_TRAVEL_RATIO * lift.minTravelM &&
+    endMs - startMs >= MIN_STROKE_MS &&
+    strength * agreeingShare >= MIN_CLARITY
+  );
+}
+
+/** Plates hang below the hands, where nothing rises when the lifter only raises the hips. */
+function hasLiftedFromFloor({ movingSamples }) {
+  return (
+    sumBy(movingSamples, 'risingWeightBelowHands') >=
+    MIN_SHARE_BELOW_HANDS * sumBy(movingSamples, 'risingWeight')
+  );
+}
+
+export function isMotionRep(lift, { lifting, lowering }, timestampMs) {
+  const isComplete =
+    lift.startPosition === 'top'
+      ? lifting.travelM >= MIN_RETURNED_SHARE * lowering.travelM && isClearStroke(lift, lowering)
+      : timestampMs - lifting.endMs >= LOCKOUT_DELAY_MS;
+  return (
+    isComplete &&
+    isClearStroke(lift, lifting) &&
+    (!lift.isLoadOnFloor || hasLiftedFromFloor(lifting))
+  );
+}
