@@ -102,10 +102,12 @@ paths:
         content:
           application/json:
             schema:
+              description: createdAt is that of the edited version, and reveals a restart since.
               type: object
               additionalProperties: false
               required: [title, days]
               properties:
+                createdAt: { $ref: './common.yaml#/schemas/Instant' }
                 title: { type: string, minLength: 1, maxLength: 120 }
                 days:
                   type: array

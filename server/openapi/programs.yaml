@@ -44,6 +44,10 @@ schemas:
       items: { type: array, maxItems: 20, items: { $ref: '#/schemas/ProgramItem' } }
 
   Program:
+    description: >-
+      A program has three parts that are merged separately, each by its own timestamp: the plan
+      (title, weeks, daysPerWeek, days), the status, and the progress (skippedDayIds, createdAt).
+      A part's timestamp defaults to updatedAt, which also decides between equal ones.
     type: object
     additionalProperties: false
     required: [title, weeks, daysPerWeek, status, updatedAt]
@@ -61,4 +65,7 @@ schemas:
       skippedDayIds:
         { type: array, maxItems: 112, items: { $ref: './common.yaml#/schemas/Uuid' }, default: [] }
       createdAt: { $ref: './common.yaml#/schemas/Instant' }
+      planUpdatedAt: { $ref: './common.yaml#/schemas/Instant' }
+      statusUpdatedAt: { $ref: './common.yaml#/schemas/Instant' }
+      progressUpdatedAt: { $ref: './common.yaml#/schemas/Instant' }
       updatedAt: { $ref: './common.yaml#/schemas/Instant' }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   buildCustomExercise,
@@ -18,8 +19,8 @@ async function assignProgram({ coach, linkPath }, days = TWO_DAYS) {
     .body;
 }
 
-function editProgram({ coach, linkPath }, { id, title }, days) {
-  return coach.api.put(`${linkPath}/programs/${id}`).send({ title, days });
+function editProgram({ coach, linkPath }, { id, title, createdAt }, days) {
+  return coach.api.put(`${linkPath}/programs/${id}`).send({ title, days, createdAt });
 }
 
 async function listSyncedRecords({ api }, collection) {
@@ -153,5 +154,89 @@ describe('editing', () => {
     const program = await putRecord(link.client, '/programs', buildProgram());
 
     expect((await editProgram(link, program, TWO_DAYS)).status).toBe(404);
+  });
+});
+
+describe("a later write from a client's offline phone", () => {
+  const LATER = '2090-01-01T00:00:00.000Z';
+
+  const buildSkip = ({ days }) => ({ skippedDayIds: [days[0].id], progressUpdatedAt: LATER });
+  const buildRestart = ({ days }) => ({
+    days: days.map((day) => ({ ...day, id: randomUUID() })),
+    createdAt: LATER,
+    progressUpdatedAt: LATER,
+  });
+
+  async function uploadChanges({ client }, program, changes) {
+    const record = { ...program, updatedAt: LATER, ...changes };
+    return (await client.api.put(`/programs/${program.id}`).send(record).expect(200)).body;
+  }
+
+  /** Returns the `program` as it was before its coach gave every day the title "Changed". */
+  async function createEditedProgram() {
+    const link = await createActiveLink(server);
+    const program = await assignProgram(link);
+    const days = program.days.map((day) => ({ ...day, title: 'Changed' }));
+    await editProgram(link, program, days).expect(200);
+    return { link, program };
+  }
+
+  test("skips a day and keeps the coach's edit", async () => {
+    const { link, program } = await createEditedProgram();
+
+    const storedProgram = await uploadChanges(link, program, buildSkip(program));
+
+    expect(storedProgram).toMatchObject({
+      days: [{ title: 'Changed' }, { title: 'Changed' }],
+      skippedDayIds: [program.days[0].id],
+    });
+  });
+
+  test("archives the program and keeps the coach's edit", async () => {
+    const { link, program } = await createEditedProgram();
+
+    const storedProgram = await uploadChanges(link, program, {
+      status: 'archived',
+      statusUpdatedAt: LATER,
+    });
+
+    expect(storedProgram).toMatchObject({
+      days: [{ title: 'Changed' }, { title: 'Changed' }],
+      status: 'archived',
+    });
+  });
+
+  test("restarts the program and keeps the coach's edit", async () => {
+    const { link, program } = await createEditedProgram();
+    const restart = buildRestart(program);
+
+    const { days } = await uploadChanges(link, program, restart);
+
+    expect(days).toMatchObject([
+      { id: restart.days[0].id, title: 'Changed' },
+      { id: restart.days[1].id, title: 'Changed' },
+    ]);
+  });
+
+  test('skips a day of the previous program and leaves the assigned one active', async () => {
+    const link = await createActiveLink(server);
+    const previousProgram = await assignProgram(link);
+    const program = await assignProgram(link);
+
+    await uploadChanges(link, previousProgram, buildSkip(previousProgram));
+
+    const { body } = await link.coach.api.get(`${link.linkPath}/active-program`);
+    expect(body.program.id).toBe(program.id);
+  });
+
+  test("restarts the program, and the coach's open editor then keeps the restart", async () => {
+    const link = await createActiveLink(server);
+    const program = await assignProgram(link);
+    const restart = buildRestart(program);
+    await uploadChanges(link, program, restart);
+
+    const response = await editProgram(link, program, program.days);
+
+    expect(response.body.days).toEqual(restart.days);
   });
 });

@@ -274,6 +274,19 @@ describe('undo', () => {
     expect(await listSets(user)).toMatchObject([{ date: '2026-03-02' }]);
   });
 
+  test('an edit that waited on an offline phone restores no part of its session', async () => {
+    const { user, report } = await importAsNewUser(buildStrongExport({}, { 'Set Order': 2 }));
+    const [{ id, sessionId }] = await listSets(user);
+    await undoImport(user, report);
+
+    await user.api.put(`/sessions/${sessionId}`).send(buildSession({ updatedAt: FUTURE_INSTANT }));
+    await user.api
+      .put(`/set-entries/${id}`)
+      .send(buildSetEntry({ sessionId, updatedAt: FUTURE_INSTANT }));
+
+    expect([...(await listSessions(user)), ...(await listSets(user))]).toEqual([]);
+  });
+
   test('keeps a new exercise that a later workout uses', async () => {
     const { user, report } = await importAsNewUser(buildStrongExport(UNKNOWN_EXERCISE));
     const [{ exerciseId }] = await listSets(user);

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { createTimestampAfter } from '../shared/utils/createTimestampAfter';
 import { COLLECTIONS } from './collections';
 import { applyDefaults } from './createPartitionStore';
 
@@ -25,14 +26,6 @@ export async function applyOutboxEntries({ partitions, tombstoneLog }, entries) 
     }
   }
   await tombstoneLog.addTombstones(entries);
-}
-
-/** Returns the current time, or the first instant after `earlierTimestamps` if that is later. */
-function createTimestampAfter(earlierTimestamps) {
-  const lowerBoundsMs = earlierTimestamps
-    .filter(Boolean)
-    .map((timestamp) => Date.parse(timestamp) + 1);
-  return new Date(Math.max(Date.now(), ...lowerBoundsMs)).toISOString();
 }
 
 async function buildOutboxEntry(

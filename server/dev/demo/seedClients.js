@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { kebabCase, pick, range } from 'lodash-es';
 import { sendInvite } from '../../src/modules/coaching/links/invites.js';
 import { programs } from '../../src/modules/programs/collections.js';
+import { createProgramTimestamps } from '../../src/modules/programs/mergeProgram.js';
 import { checkIns } from '../../src/modules/readiness/collections.js';
 import { getNextTimestamp } from '../../src/modules/records/getNextTimestamp.js';
 import { findUserByEmail, findUserById, insertUser } from '../../src/modules/users/repository.js';
@@ -74,6 +75,7 @@ async function seedProgramLibrary({ dependencies, saveRecords }, clientId) {
   const clientPrograms = await dependencies.database('programs').where({ userId: clientId });
   const originals = clientPrograms.map((program) => ({
     ...pick(program, ['title', 'weeks', 'daysPerWeek', 'days', 'skippedDayIds', 'createdAt']),
+    ...createProgramTimestamps(program.createdAt),
     source: 'manual',
     status: 'archived',
   }));

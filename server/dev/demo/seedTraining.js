@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { keyBy, range, sumBy } from 'lodash-es';
 import { listExercises } from '../../src/modules/exercises/repository.js';
 import { programs } from '../../src/modules/programs/collections.js';
+import { createProgramTimestamps } from '../../src/modules/programs/mergeProgram.js';
 import { sessions, setEntries } from '../../src/modules/training/collections.js';
 import { HISTORY_DAY_COUNT } from './createDemoContext.js';
 import { FULL_BODY_PROGRAM, UPPER_LOWER_PROGRAM } from './demoPrograms.js';
@@ -98,6 +99,7 @@ async function seedProgram(context, template, exercisesById) {
     .filter(({ daysAgo }) => daysAgo > 0)
     .map((scheduledDay) => buildWorkout(context, scheduledDay, exercisesById));
 
+  const createdAt = new Date(context.getDay(startDaysAgo)).toISOString();
   await context.saveRecords(programs, [
     {
       id: programId,
@@ -108,7 +110,8 @@ async function seedProgram(context, template, exercisesById) {
       daysPerWeek: template.days.length,
       days: schedule.map(({ day }) => day),
       skippedDayIds: [],
-      createdAt: new Date(context.getDay(startDaysAgo)).toISOString(),
+      createdAt,
+      ...createProgramTimestamps(createdAt),
     },
   ]);
   await context.saveRecords(

@@ -1,27 +1,35 @@
 import { enforceLimitOnRestore } from '../program-design/aiProgramLimit.js';
 import { getNextTimestamp } from '../records/getNextTimestamp.js';
 import { findRecord, saveRecords } from '../records/repository.js';
+import { lockUser } from '../users/repository.js';
 import { fillDayDefaults } from './fillDayDefaults.js';
+import { createProgramTimestamps, mergeProgram } from './mergeProgram.js';
+
+const MANUAL_ORIGIN = { source: 'manual', assignedById: null, assignedByName: null };
+
+/** The fields in `programOrigins` belong to the server, and outlive a deletion and its Undo. */
+async function getOrigin(transaction, userId, programId) {
+  const origin = await transaction('programOrigins')
+    .where({ userId, programId })
+    .first('source', 'assignedById', 'assignedByName');
+  return origin ?? MANUAL_ORIGIN;
+}
 
 export const programs = {
   name: 'programs',
   path: '/programs',
 
-  /** The fields in `programOrigins` belong to the server, and outlive a deletion and its Undo. */
   async prepareRecord(transaction, userId, program) {
-    const origin = await transaction('programOrigins')
-      .where({ userId, programId: program.id })
-      .first('source', 'assignedById', 'assignedByName');
+    await lockUser(transaction, userId);
     const storedProgram = await findRecord(transaction, programs, userId, program.id);
-    return {
-      createdAt: program.updatedAt,
+    const incomingProgram = {
+      createdAt: storedProgram?.createdAt ?? program.updatedAt,
+      ...createProgramTimestamps(program.updatedAt),
       ...program,
+      ...(await getOrigin(transaction, userId, program.id)),
       days: fillDayDefaults(program.days, storedProgram?.days),
-      source: 'manual',
-      assignedById: null,
-      assignedByName: null,
-      ...origin,
     };
+    return storedProgram ? mergeProgram(storedProgram, incomingProgram) : incomingProgram;
   },
 
   /** Activating a program archives the owner's others. */
@@ -34,6 +42,7 @@ export const programs = {
     const archivedPrograms = otherPrograms.map((other) => ({
       ...other,
       status: 'archived',
+      statusUpdatedAt: getNextTimestamp(other.statusUpdatedAt),
       updatedAt: getNextTimestamp(other.updatedAt),
     }));
     await saveRecords(transaction, programs, userId, archivedPrograms);

@@ -32,9 +32,9 @@ export function useAssignProgram(linkId) {
 export function useSaveAssignedProgram(linkId) {
   const api = useApi();
 
-  return async function saveProgram({ id, title, days }) {
+  return async function saveProgram({ id, title, days, createdAt }) {
     try {
-      return await api.put(`/coach-links/${linkId}/programs/${id}`, { title, days });
+      return await api.put(`/coach-links/${linkId}/programs/${id}`, { title, days, createdAt });
     } catch (error) {
       showToast({ message: getErrorMessage(error), isError: true });
       return null;

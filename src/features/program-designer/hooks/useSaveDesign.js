@@ -20,7 +20,7 @@ export function useSaveDesign() {
   const navigation = useNavigation();
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn(design) {
-      // A queued edit of the current program would otherwise make that one active again.
+      // A queued activation of another program would otherwise archive the new one.
       await syncNow();
       const program = await api.post('/programs', pick(design, PROGRAM_FIELDS));
       await syncNow();

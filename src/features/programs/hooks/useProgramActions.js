@@ -4,6 +4,7 @@ import union from 'lodash/union';
 import without from 'lodash/without';
 import { showToast } from '../../../shared/components';
 import { useRecordStore, useRecordWriter } from '../../../storage';
+import { advancePartTimestamps } from '../utils/advancePartTimestamps';
 
 /** Returns the fields that start `program` afresh: no session refers to the new day ids. */
 function createResetFields(program) {
@@ -14,52 +15,65 @@ function createResetFields(program) {
   };
 }
 
+/** Returns the write that applies `changes`, which belong to `parts`, to `program`. */
+function buildWrite({ program, changes, parts }) {
+  const record = { ...program, ...changes, ...advancePartTimestamps(program, parts) };
+  return { collection: 'programs', record };
+}
+
 /** Returns the writes to the user's programs. Each resolves to null when the write fails. */
 export function useProgramActions() {
   const recordStore = useRecordStore();
   const { writeRecords, saveRecord, deleteRecord } = useRecordWriter();
 
-  function writePrograms(programs) {
-    return writeRecords(programs.map((record) => ({ collection: 'programs', record })));
-  }
-
-  async function listReplacedPrograms({ id, status }) {
+  /** An active program archives the others, as on the server. */
+  async function listArchivingEdits({ id, status }) {
     if (status !== 'active') return [];
     const activePrograms = await recordStore.getPartition('programs', 'active');
-    return activePrograms.filter((program) => program.id !== id);
+    return activePrograms
+      .filter((program) => program.id !== id)
+      .map((program) => ({ program, changes: { status: 'archived' }, parts: ['status'] }));
   }
 
-  /** Saves `program` with `changes`. An active one archives the others, as on the server. */
-  async function saveProgram(program, changes, { undoMessage } = {}) {
-    const nextProgram = { ...program, ...changes };
-    const replacedPrograms = await listReplacedPrograms(nextProgram);
-    const archivedPrograms = replacedPrograms.map((other) => ({ ...other, status: 'archived' }));
-    const records = await writePrograms([...archivedPrograms, nextProgram]);
-    if (records && undoMessage) {
-      showToast({
-        message: undoMessage,
-        onUndo: () => writePrograms([program, ...replacedPrograms]),
-      });
-    }
-    return records && records.at(-1);
+  function undoEdits(edits, savedPrograms) {
+    const writes = edits.map(({ program, parts }, index) =>
+      buildWrite({ program: savedPrograms[index], changes: program, parts }),
+    );
+    return writeRecords(writes);
+  }
+
+  async function editProgram(program, { changes, parts, undoMessage }) {
+    const archivingEdits = await listArchivingEdits({ ...program, ...changes });
+    const edits = [...archivingEdits, { program, changes, parts }];
+    const savedPrograms = await writeRecords(edits.map(buildWrite));
+    if (!savedPrograms) return null;
+
+    if (undoMessage)
+      showToast({ message: undoMessage, onUndo: () => undoEdits(edits, savedPrograms) });
+    return savedPrograms.at(-1);
   }
 
   return {
-    saveProgram,
+    /** Saves a new program, or an edit of a stored program's plan. */
+    saveProgram: (program, changes) => editProgram(program, { changes, parts: ['plan'] }),
     activateProgram: (program) =>
-      saveProgram(
-        program,
-        { status: 'active' },
-        { undoMessage: 'This is now your active program' },
-      ),
+      editProgram(program, {
+        changes: { status: 'active' },
+        parts: ['status'],
+        undoMessage: 'This is now your active program',
+      }),
     archiveProgram: (program) =>
-      saveProgram(program, { status: 'archived' }, { undoMessage: 'Program archived' }),
+      editProgram(program, {
+        changes: { status: 'archived' },
+        parts: ['status'],
+        undoMessage: 'Program archived',
+      }),
     restartProgram: (program) =>
-      saveProgram(
-        program,
-        { ...createResetFields(program), status: 'active' },
-        { undoMessage: 'Back to week 1' },
-      ),
+      editProgram(program, {
+        changes: { ...createResetFields(program), status: 'active' },
+        parts: ['progress', 'status'],
+        undoMessage: 'Back to week 1',
+      }),
     duplicateProgram: (program) =>
       saveRecord('programs', {
         ...pick(program, ['title', 'weeks', 'daysPerWeek']),
@@ -68,12 +82,15 @@ export function useProgramActions() {
       }),
     deleteProgram: (program) => deleteRecord('programs', program),
     skipDay: (program, day) =>
-      saveProgram(
-        program,
-        { skippedDayIds: union(program.skippedDayIds, [day.id]) },
-        { undoMessage: 'Day skipped' },
-      ),
+      editProgram(program, {
+        changes: { skippedDayIds: union(program.skippedDayIds, [day.id]) },
+        parts: ['progress'],
+        undoMessage: 'Day skipped',
+      }),
     restoreDay: (program, day) =>
-      saveProgram(program, { skippedDayIds: without(program.skippedDayIds, day.id) }),
+      editProgram(program, {
+        changes: { skippedDayIds: without(program.skippedDayIds, day.id) },
+        parts: ['progress'],
+      }),
   };
 }

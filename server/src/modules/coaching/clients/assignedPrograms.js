@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { max } from 'lodash-es';
 import { createNotFoundError } from '../../../http/HttpError.js';
+import { alignDayIds } from '../../programs/alignDayIds.js';
 import { programs } from '../../programs/collections.js';
 import { fillDayDefaults } from '../../programs/fillDayDefaults.js';
+import { insertProgram } from '../../programs/insertProgram.js';
 import { getNextTimestamp } from '../../records/getNextTimestamp.js';
 import { findRecord, saveRecord } from '../../records/repository.js';
 import { lockUser } from '../../users/repository.js';
@@ -18,32 +20,18 @@ export function assignProgram(database, link, coach, programId) {
     if (!original) throw createNotFoundError('programId', programId);
     await lockUser(transaction, link.clientId);
 
-    const now = new Date().toISOString();
     const days = original.days.map((day) => ({ ...day, id: randomUUID() }));
-    const origin = {
+    const copy = {
+      ...original,
+      id: randomUUID(),
+      status: 'active',
+      days: await copyCustomExercises(transaction, link, days),
+    };
+    return insertProgram(transaction, link.clientId, copy, {
       source: 'coach',
       assignedById: coach.id,
       assignedByName: await getDisplayName(transaction, coach),
-    };
-    const copy = {
-      ...original,
-      ...origin,
-      id: randomUUID(),
-      status: 'active',
-      days: await copyCustomExercises(transaction, link, fillDayDefaults(days)),
-      skippedDayIds: [],
-      createdAt: now,
-      updatedAt: now,
-    };
-
-    await transaction('programOrigins').insert({
-      ...origin,
-      userId: link.clientId,
-      programId: copy.id,
     });
-    const storedCopy = await saveRecord(transaction, programs, link.clientId, copy);
-    await programs.updateRelatedRecords(transaction, link.clientId, storedCopy);
-    return storedCopy;
   });
 }
 
@@ -52,29 +40,34 @@ async function listCompletedDays(transaction, clientId, program) {
   return program.days.filter(({ id }) => sessions.some(({ programDayId }) => programDayId === id));
 }
 
-/** Applies `{ title, days }` to a program that the coach of `link` assigned. Progress stays. */
+/**
+ * Replaces the plan of a program that the coach of `link` assigned. Its progress stays.
+ *
+ * @param edit `{ title, days, createdAt? }`, where `createdAt` is that of the edited version.
+ */
 export function editAssignedProgram(database, link, programId, edit) {
   return database.transaction(async (transaction) => {
     await lockUser(transaction, link.clientId);
     const program = await findRecord(transaction, programs, link.clientId, programId);
     if (program?.assignedById !== link.coachId) throw createNotFoundError('programId', programId);
 
+    const editedDays = alignDayIds({ createdAt: program.createdAt, ...edit }, program);
     const days = restoreCompletedDays(
-      fillDayDefaults(edit.days, program.days),
+      fillDayDefaults(editedDays, program.days),
       await listCompletedDays(transaction, link.clientId, program),
     );
-    const editedProgram = {
+    // The stored version can come from a phone whose clock is ahead.
+    const updatedAt = max([new Date().toISOString(), getNextTimestamp(program.updatedAt)]);
+
+    return saveRecord(transaction, programs, link.clientId, {
       ...program,
       title: edit.title,
       weeks: max(days.map(({ week }) => week)),
       daysPerWeek: max(days.map(({ day }) => day)),
       days: await copyCustomExercises(transaction, link, days),
       skippedDayIds: program.skippedDayIds.filter((dayId) => days.some(({ id }) => id === dayId)),
-      // The stored version can come from a phone whose clock is ahead.
-      updatedAt: max([new Date().toISOString(), getNextTimestamp(program.updatedAt)]),
-    };
-
-    const storedProgram = await saveRecord(transaction, programs, link.clientId, editedProgram);
-    return storedProgram;
+      planUpdatedAt: updatedAt,
+      updatedAt,
+    });
   });
 }
