@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
 import without from 'lodash/without';
 import { showToast } from '../../../shared/components';
 import { useRecordStore, useRecordWriter } from '../../../storage';
+import { useTier } from '../../subscription';
 import { advancePartTimestamps } from '../utils/advancePartTimestamps';
 
 /** Returns the fields that start `program` afresh: no session refers to the new day ids. */
@@ -21,8 +23,10 @@ function buildWrite({ program, changes, parts }) {
   return { collection: 'programs', record };
 }
 
-/** Returns the writes to the user's programs. Each resolves to null when the write fails. */
+/** Returns the writes to the user's programs. Each resolves to null when nothing was written. */
 export function useProgramActions() {
+  const navigation = useNavigation();
+  const { isPro } = useTier();
   const recordStore = useRecordStore();
   const { writeRecords, saveRecord, deleteRecord } = useRecordWriter();
 
@@ -53,6 +57,19 @@ export function useProgramActions() {
     return savedPrograms.at(-1);
   }
 
+  async function duplicateProgram(program) {
+    // A copy has the source `manual`, which the server's limit on AI programs does not count.
+    if (program.source === 'ai' && !isPro) {
+      navigation.navigate('Paywall', { feature: 'ai_programs' });
+      return null;
+    }
+    return saveRecord('programs', {
+      ...pick(program, ['title', 'weeks', 'daysPerWeek']),
+      ...createResetFields(program),
+      status: 'archived',
+    });
+  }
+
   return {
     /** Saves a new program, or an edit of a stored program's plan. */
     saveProgram: (program, changes) => editProgram(program, { changes, parts: ['plan'] }),
@@ -74,12 +91,7 @@ export function useProgramActions() {
         parts: ['progress', 'status'],
         undoMessage: 'Back to week 1',
       }),
-    duplicateProgram: (program) =>
-      saveRecord('programs', {
-        ...pick(program, ['title', 'weeks', 'daysPerWeek']),
-        ...createResetFields(program),
-        status: 'archived',
-      }),
+    duplicateProgram,
     deleteProgram: (program) => deleteRecord('programs', program),
     skipDay: (program, day) =>
       editProgram(program, {

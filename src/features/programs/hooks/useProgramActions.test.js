@@ -57,3 +57,29 @@ test('Undo is later than the change that it reverts when the clock is behind', a
     { skippedDayIds: [], progressUpdatedAt: '2090-01-01T00:00:00.002Z' },
   ]);
 });
+
+describe('duplicating', () => {
+  async function duplicateProgram({ source, tier }) {
+    const program = buildProgram({ source });
+    const view = await renderActions([program], { tier });
+    await act(() => view.result.current.duplicateProgram(program));
+    return view;
+  }
+
+  test.each([
+    ['ai', 'starter', 1],
+    ['ai', 'pro', 2],
+    ['manual', 'starter', 2],
+    ['coach', 'starter', 2],
+  ])('a program with source %s on tier %s leaves %i stored', async (source, tier, programCount) => {
+    const { readRecords } = await duplicateProgram({ source, tier });
+
+    expect(await readRecords('programs')).toHaveLength(programCount);
+  });
+
+  test("a Starter's AI program opens the paywall", async () => {
+    const { onNavigate } = await duplicateProgram({ source: 'ai', tier: 'starter' });
+
+    expect(onNavigate).toHaveBeenCalledWith('Paywall', { feature: 'ai_programs' });
+  });
+});
