@@ -255,13 +255,44 @@ describe('importing again', () => {
 });
 
 describe('undo', () => {
-  test('removes the sessions, sets and new exercises from the change feed', async () => {
-    const { user, report } = await importAsNewUser(buildStrongExport(UNKNOWN_EXERCISE));
+  async function logWorkout({ api }, exerciseId) {
+    const sessionId = randomUUID();
+    await api.put(`/sessions/${sessionId}`).send(buildSession());
+    await api.put(`/set-entries/${randomUUID()}`).send(buildSetEntry({ sessionId, exerciseId }));
+  }
+
+  test('removes the sessions and sets from the change feed', async () => {
+    const { user, report } = await importAsNewUser(buildStrongExport({}));
 
     await undoImport(user, report).expect(200);
 
     const { changes } = (await user.api.get('/sync/changes')).body;
-    expect(changes.map(({ record }) => record)).toEqual([null, null, null]);
+    expect(changes.map(({ record }) => record)).toEqual([null, null]);
+  });
+
+  test('archives a new exercise, so a workout from an offline phone keeps its name', async () => {
+    const { user, report } = await importAsNewUser(buildStrongExport(UNKNOWN_EXERCISE));
+    const [{ exerciseId }] = await listSets(user);
+
+    await undoImport(user, report);
+    await logWorkout(user, exerciseId);
+
+    expect(await selectRows('customExercises', user)).toMatchObject([
+      { id: exerciseId, name: 'Garage Squat', isArchived: true },
+    ]);
+  });
+
+  test('importing again puts the new exercise back in the library', async () => {
+    const text = buildStrongExport(UNKNOWN_EXERCISE);
+    const { user, report } = await importAsNewUser(text);
+    await undoImport(user, report);
+
+    await postFile(user, text);
+
+    const [{ exerciseId }] = await listSets(user);
+    expect(await selectRows('customExercises', user).where({ isArchived: false })).toMatchObject([
+      { id: exerciseId },
+    ]);
   });
 
   test('keeps an edited session with its sets', async () => {
@@ -290,15 +321,11 @@ describe('undo', () => {
   test('keeps a new exercise that a later workout uses', async () => {
     const { user, report } = await importAsNewUser(buildStrongExport(UNKNOWN_EXERCISE));
     const [{ exerciseId }] = await listSets(user);
-    const sessionId = randomUUID();
-    await user.api.put(`/sessions/${sessionId}`).send(buildSession());
-    await user.api
-      .put(`/set-entries/${randomUUID()}`)
-      .send(buildSetEntry({ sessionId, exerciseId }));
+    await logWorkout(user, exerciseId);
 
     await undoImport(user, report);
 
-    expect(await selectRows('customExercises', user)).toHaveLength(1);
+    expect(await selectRows('customExercises', user)).toMatchObject([{ isArchived: false }]);
   });
 
   test('lets the removed sessions be imported again, without duplicating a kept one', async () => {

@@ -10,12 +10,17 @@ const IMPORTED_SESSIONS_SQL = `
   where imported.import_id = :id
   order by imported.source_key`;
 
+const HAS_SETS_SQL = `exists (
+  select from set_entries
+  where (user_id, exercise_id) = (custom_exercises.user_id, custom_exercises.id::text)
+)`;
+
 const UNUSED_EXERCISES_SQL = `
-  select id, updated_at from custom_exercises exercise
-  where user_id = :userId and updated_at = :createdAt
-    and id::text not in (select distinct exercise_id from set_entries where user_id = :userId)
+  select * from custom_exercises
+  where user_id = :userId and updated_at = :createdAt and not ${HAS_SETS_SQL}
     and not exists (
-      select from programs where user_id = :userId and strpos(days::text, exercise.id::text) > 0
+      select from programs
+      where user_id = :userId and strpos(days::text, custom_exercises.id::text) > 0
     )`;
 
 /** Makes the user's other writes, including a second import, wait for `transaction`. */
@@ -72,18 +77,22 @@ export async function listImportedSessions(database, workoutImport) {
   return (await database.raw(IMPORTED_SESSIONS_SQL, workoutImport)).rows;
 }
 
-export function listSetVersions(database, userId, sessionIds) {
+export function listSetIds(database, userId, sessionIds) {
   return database('setEntries')
     .where({ userId })
     .whereRaw('session_id = any(?)', [sessionIds])
-    .select('id', 'updatedAt');
+    .pluck('id');
 }
 
+/** Returns the user's own exercises, except archived ones that have no history to continue. */
 export function listCustomExercises(database, userId) {
-  return database('customExercises').where({ userId }).select('id', 'name', 'loadType');
+  return database('customExercises')
+    .where({ userId })
+    .whereRaw(`(not is_archived or ${HAS_SETS_SQL})`)
+    .select('id', 'name', 'loadType');
 }
 
 /** Returns the unedited exercises of `workoutImport` that no set or program refers to. */
-export async function listUnusedExerciseVersions(database, workoutImport) {
+export async function listUnusedExercises(database, workoutImport) {
   return (await database.raw(UNUSED_EXERCISES_SQL, workoutImport)).rows;
 }
