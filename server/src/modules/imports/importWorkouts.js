@@ -1,8 +1,9 @@
 import { countBy, max, min, orderBy, sumBy } from 'lodash-es';
+import { lockUser } from '../users/repository.js';
 import { listFileExercises } from './matching/listFileExercises.js';
 import { resolveExercises } from './matching/resolveExercises.js';
 import { parseWorkoutFile } from './parsing/parseWorkoutFile.js';
-import { listSourceKeys, lockUser } from './repository.js';
+import { listSourceKeys } from './repository.js';
 import { saveImport } from './saveImport.js';
 
 function buildReport(parsedFile, newWorkouts, matches) {

@@ -23,11 +23,6 @@ const UNUSED_EXERCISES_SQL = `
       where user_id = :userId and strpos(days::text, custom_exercises.id::text) > 0
     )`;
 
-/** Makes the user's other writes, including a second import, wait for `transaction`. */
-export async function lockUser(transaction, userId) {
-  await transaction('users').where({ id: userId }).select('id').forNoKeyUpdate();
-}
-
 export function listImports(database, userId) {
   return database('workoutImports')
     .where({ userId })
