@@ -22,17 +22,20 @@ export function getDurationMinutes({ startedAt, endedAt }) {
   );
 }
 
+/** An unchanged `durationMinutes` keeps the exact duration, which is null without an end. */
+function getEditedDurationMs(session, durationMinutes) {
+  if (durationMinutes !== getDurationMinutes(session)) return durationMinutes * MINUTE_MS;
+  return session.endedAt ? Date.parse(session.endedAt) - Date.parse(session.startedAt) : null;
+}
+
 /** Returns the fields that move `session` to `date` at the same time of day. */
 export function rescheduleSession(session, { date, durationMinutes }) {
   const start = moment(session.startedAt).add(countDaysBetween(session.date, date), 'days');
-  const isSameDuration = session.endedAt && durationMinutes === getDurationMinutes(session);
-  const durationMs = isSameDuration
-    ? Date.parse(session.endedAt) - Date.parse(session.startedAt)
-    : durationMinutes * MINUTE_MS;
+  const durationMs = getEditedDurationMs(session, durationMinutes);
   return {
     date,
     startedAt: start.toISOString(),
-    endedAt: new Date(start.valueOf() + durationMs).toISOString(),
+    endedAt: durationMs === null ? null : new Date(start.valueOf() + durationMs).toISOString(),
   };
 }
 

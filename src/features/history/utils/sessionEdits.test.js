@@ -1,5 +1,5 @@
 import { buildSession } from '../../../../test/trainingFactories';
-import { rescheduleSession } from './sessionEdits';
+import { getDurationMinutes, rescheduleSession } from './sessionEdits';
 
 test('a session keeps its local time of day when moved across a daylight-saving change', () => {
   const session = buildSession({ date: '2026-04-01' });
@@ -18,4 +18,19 @@ test('a new length moves only the end', () => {
     startedAt: '2026-01-05T00:00:00.000Z',
     endedAt: '2026-01-05T00:45:00.000Z',
   });
+});
+
+test('an imported session without an end gets none from the length that the form starts with', () => {
+  const session = buildSession({ endedAt: null });
+  const durationMinutes = getDurationMinutes(session);
+
+  expect(rescheduleSession(session, { date: '2026-01-05', durationMinutes }).endedAt).toBeNull();
+});
+
+test('a typed length gives a session its missing end', () => {
+  const session = buildSession({ endedAt: null });
+
+  const { endedAt } = rescheduleSession(session, { date: '2026-01-05', durationMinutes: 45 });
+
+  expect(endedAt).toBe('2026-01-05T00:45:00.000Z');
 });
