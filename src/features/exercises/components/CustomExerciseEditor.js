@@ -46,7 +46,7 @@ export function CustomExerciseEditor({ exercise, onSave, onClose }) {
   const { saveRecord } = useRecordWriter();
   const otherNames = exercises.filter(({ id }) => id !== exercise.id).map(({ name }) => name);
   const { control, handleSubmit, formState } = useSchemaForm(
-    createCustomExerciseSchema(otherNames),
+    createCustomExerciseSchema(otherNames, exercise),
     toCustomExerciseFormValues(exercise),
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);

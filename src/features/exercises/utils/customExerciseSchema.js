@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import findKey from 'lodash/findKey';
+import pick from 'lodash/pick';
 import { z } from 'zod';
 import { DEFAULT_REST_SEC } from '../../../shared/utils/exerciseRules';
 import { createNumberSchema, createTextSchema } from '../../../shared/utils/fieldSchemas';
@@ -23,8 +24,20 @@ function normalizeName(name) {
   return name.toLowerCase().replace(/[\s-]+/g, ' ');
 }
 
-/** Returns the schema from form values to a `customExercises` record with an unused name. */
-export function createCustomExerciseSchema(usedNames) {
+function findClosestLoggingMode({ trackingType = 'weight_reps', loadType }) {
+  return (
+    findKey(LOGGING_MODES, { trackingType, loadType }) ?? findKey(LOGGING_MODES, { trackingType })
+  );
+}
+
+/** An import can store a combination that the form does not offer, such as a weighted carry. */
+function getLoggingTypes(exercise, loggingMode) {
+  const isUnchanged = exercise.loadType && loggingMode === findClosestLoggingMode(exercise);
+  return pick(isUnchanged ? exercise : LOGGING_MODES[loggingMode], ['trackingType', 'loadType']);
+}
+
+/** Returns the schema from form values to the record of `exercise`, which needs an unused name. */
+export function createCustomExerciseSchema(usedNames, exercise) {
   const isNameUnused = (name) => !usedNames.map(normalizeName).includes(normalizeName(name));
   return z
     .object({
@@ -43,19 +56,16 @@ export function createCustomExerciseSchema(usedNames) {
     .transform(({ loggingMode, ...fields }) => ({
       ...fields,
       secondaryMuscles: difference(fields.secondaryMuscles, fields.primaryMuscles),
-      trackingType: LOGGING_MODES[loggingMode].trackingType,
-      loadType: LOGGING_MODES[loggingMode].loadType,
+      ...getLoggingTypes(exercise, loggingMode),
+      isArchived: exercise.isArchived ?? false,
     }));
 }
 
 export function toCustomExerciseFormValues(exercise) {
-  const { trackingType = 'weight_reps', loadType } = exercise;
   return {
     name: exercise.name,
     category: exercise.category ?? null,
-    loggingMode:
-      findKey(LOGGING_MODES, { trackingType, loadType }) ??
-      findKey(LOGGING_MODES, { trackingType }),
+    loggingMode: findClosestLoggingMode(exercise),
     equipment: exercise.equipment ?? [],
     primaryMuscles: exercise.primaryMuscles ?? [],
     secondaryMuscles: exercise.secondaryMuscles ?? [],
