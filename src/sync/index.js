@@ -1,2 +1,2 @@
 export { useSyncNow, useSyncStatus } from './SyncProvider';
-export { useFailedEntries } from './useFailedEntries';
+export { useFailedEntries, useOutboxEntries } from './useOutboxEntries';

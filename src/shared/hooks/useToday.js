@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { getToday } from '../utils/days';
+import { MINUTE_MS } from '../utils/durations';
 import { useOnResume } from './useOnResume';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the current local day. It changes at midnight and when the app resumes on a new day. */
 export function useToday() {

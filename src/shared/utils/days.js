@@ -1,8 +1,8 @@
 import moment from 'moment';
+import { DAY_MS } from './durations';
 
 // A day is a YYYY-MM-DD string. Arithmetic runs in UTC, which has no daylight-saving changes.
 const DAY_FORMAT = 'YYYY-MM-DD';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the day of `instant` in the phone's time zone. */
 export function getLocalDay(instant) {

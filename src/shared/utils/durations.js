@@ -1,3 +1,6 @@
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Returns "2:05", or "1:02:05" from one hour. */

@@ -52,8 +52,8 @@ async function generateAnswer(dependencies, questionText, options) {
 }
 
 /**
- * Resolves to the assistant's ChatTurn for a ChatQuestion. A recognized health concern never
- * reaches the model; the model's own flag covers other wordings and languages.
+ * Resolves to the assistant's ChatTurn for a ChatQuestion. A recognized health concern is answered
+ * without the model; the model's own flag covers other wordings and languages.
  */
 export async function answerQuestion(dependencies, { id = randomUUID(), text }, options) {
   const { database } = dependencies;

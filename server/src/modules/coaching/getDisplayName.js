@@ -1,8 +1,7 @@
-import { PROFILE_ID, profiles } from '../profile/collections.js';
-import { findRecord } from '../records/repository.js';
+import { findProfile } from '../profile/repository.js';
 
 /** Returns the name in the profile of `user`, or else their address. */
 export async function getDisplayName(database, user) {
-  const profile = await findRecord(database, profiles, user.id, PROFILE_ID);
+  const profile = await findProfile(database, user.id);
   return profile?.name.trim() || user.email;
 }

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { HttpError } from '../../http/HttpError.js';
+import { getUploadedBytes } from '../../http/getUploadedBytes.js';
 import { consumeRateLimit } from '../../http/rateLimit.js';
 import { importWorkouts } from './importWorkouts.js';
 import { parseImportOptions } from './parseImportOptions.js';
@@ -16,11 +16,10 @@ export function createImportRoutes({ database }) {
   });
 
   router.post('/imports/workouts', async ({ user, files, body }, response) => {
-    if (!files?.length)
-      throw new HttpError(415, 'unsupported_media_type', 'file must be a file part');
+    const fileBytes = getUploadedBytes(files);
     const options = parseImportOptions(body);
     await consumeRateLimit(database, UPLOAD_LIMIT, user.id);
-    response.json(await importWorkouts(database, user.id, files[0].buffer, options));
+    response.json(await importWorkouts(database, user.id, fileBytes, options));
   });
 
   router.delete('/imports/workouts/:id', async ({ user, params }, response) => {

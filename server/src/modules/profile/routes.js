@@ -1,9 +1,9 @@
 import { Router } from 'express';
 import { HttpError } from '../../http/HttpError.js';
-import { findRecord } from '../records/repository.js';
 import { saveClientRecord } from '../records/service.js';
 import { updateUser } from '../users/repository.js';
 import { PROFILE_ID, profiles } from './collections.js';
+import { findProfile } from './repository.js';
 
 function toProfile({ id, role, tier, createdAt }, record) {
   return { ...record, userId: id, role, tier, createdAt };
@@ -13,7 +13,7 @@ export function createProfileRoutes({ database }) {
   const router = Router();
 
   async function getProfile(user) {
-    return toProfile(user, await findRecord(database, profiles, user.id, PROFILE_ID));
+    return toProfile(user, await findProfile(database, user.id));
   }
 
   router.get('/profile', async ({ user }, response) => {

@@ -2,8 +2,7 @@ import { groupBy, mapValues, pick } from 'lodash-es';
 import { z } from 'zod';
 import { generateReply } from '../language-model/generateReply.js';
 import { createReplyTextSchema, sanitizeUserText } from '../language-model/promptText.js';
-import { PROFILE_ID, profiles } from '../profile/collections.js';
-import { findRecord } from '../records/repository.js';
+import { findProfile } from '../profile/repository.js';
 import { completeDay } from './rules/completeDay.js';
 import { isLift, MAX_SET_COUNT, MIN_SET_COUNT, prescribeLift } from './rules/prescribeLift.js';
 import { listSuitableExercises } from './rules/selectExercises.js';
@@ -110,7 +109,7 @@ function createReplySchema(design, shortlist) {
  * @param design `{ draft, request, catalog }`
  */
 export async function reviseWeekTemplate(dependencies, design, options) {
-  const profile = await findRecord(dependencies.database, profiles, options.userId, PROFILE_ID);
+  const profile = await findProfile(dependencies.database, options.userId);
   const shortlist = buildShortlist(design);
   const prompt = {
     name: 'weekRevision',

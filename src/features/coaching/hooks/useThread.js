@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useRecordQuery, useRecordStore } from '../../../storage';
-import { useSyncStatus } from '../../../sync';
+import { useOutboxEntries, useSyncStatus } from '../../../sync';
 import { buildThreadItems } from '../utils/threadItems';
 import { useLinkItems } from './useLinkData';
 import { useReadReceipt } from './useReadReceipt';
@@ -25,16 +24,6 @@ function useLocalMessages(linkId) {
     collections: ['coachMessages'],
     readData: readMessages,
   });
-}
-
-function useOutboxEntries() {
-  const recordStore = useRecordStore();
-  const [entries, setEntries] = useState(recordStore.listOutboxEntries);
-  useEffect(
-    () => recordStore.addListener(() => setEntries(recordStore.listOutboxEntries())),
-    [recordStore],
-  );
-  return entries;
 }
 
 /**

@@ -1,14 +1,11 @@
-import deburr from 'lodash/deburr';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import { normalizeSearchText } from '../../../shared/utils/normalizeSearchText';
 import { listAttentionReasons, REASON_TYPES } from './attention';
 
-// Phone keyboards type a curly apostrophe.
-const normalizeText = (text) => deburr(text).toLowerCase().replace(/['’]/g, '');
-
 function matchesQuery({ name, inviteEmail }, query) {
-  const searchedText = normalizeText(`${name} ${inviteEmail}`);
-  return normalizeText(query)
+  const searchedText = normalizeSearchText(`${name} ${inviteEmail}`);
+  return normalizeSearchText(query)
     .split(/\s+/)
     .every((word) => searchedText.includes(word));
 }
@@ -18,7 +15,7 @@ function sortRows(rows) {
   const reasonKeys = REASON_TYPES.map(
     (type) => (row) => !row.reasons.some((reason) => reason.type === type),
   );
-  return sortBy(rows, [...reasonKeys, ({ client }) => normalizeText(client.name)]);
+  return sortBy(rows, [...reasonKeys, ({ client }) => normalizeSearchText(client.name)]);
 }
 
 function buildSection(title, rows) {

@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../../shared/utils/durations';
 import { formatCount } from '../../../shared/utils/numbers';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** They describe the adherence ratings 1 to 5. */
 export const ADHERENCE_LABELS = [

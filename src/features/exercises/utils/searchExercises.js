@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
-import deburr from 'lodash/deburr';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
+import { normalizeSearchText } from '../../../shared/utils/normalizeSearchText';
 
 const SYNONYMS = new Map([
   ['bb', 'barbell'],
@@ -22,8 +22,7 @@ function toSingular(word) {
 }
 
 function tokenizeText(text) {
-  const plainText = deburr(text).toLowerCase().replace(/['’]/g, '');
-  const words = plainText.match(/[^\s\-–_.,;:/()+&]+/g) ?? [];
+  const words = normalizeSearchText(text).match(/[^\s\-–_.,;:/()+&]+/g) ?? [];
   return words.map((word) => SYNONYMS.get(word) ?? toSingular(word));
 }
 

@@ -2,8 +2,8 @@ import max from 'lodash/max';
 import pick from 'lodash/pick';
 import moment from 'moment';
 import { countDaysBetween } from '../../../shared/utils/days';
+import { MINUTE_MS } from '../../../shared/utils/durations';
 
-const MINUTE_MS = 60_000;
 const COPIED_SET_FIELDS = [
   'exerciseId',
   'exerciseIndex',

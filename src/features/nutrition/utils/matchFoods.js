@@ -1,17 +1,13 @@
 import Fuse from 'fuse.js';
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
+import { normalizeSearchText } from '../../../shared/utils/normalizeSearchText';
 
 const FUZZY_OPTIONS = { keys: ['name', 'aliases'], threshold: 0.3, ignoreLocation: true };
 const MIN_FUZZY_QUERY_LENGTH = 4;
 const WORD_SEPARATOR_PATTERN = /[\s,.()/&%-]+/;
 
 function splitWords(text) {
-  return deburr(text)
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .split(WORD_SEPARATOR_PATTERN)
-    .filter(Boolean);
+  return normalizeSearchText(text).split(WORD_SEPARATOR_PATTERN).filter(Boolean);
 }
 
 /** Gives a singular and its plural the same form: "berry" and "berries" become "berri". */

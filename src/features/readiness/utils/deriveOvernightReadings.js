@@ -2,9 +2,9 @@ import meanBy from 'lodash/meanBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { addDays, getLocalTimeMs } from '../../../shared/utils/days';
+import { MINUTE_MS } from '../../../shared/utils/durations';
 import { roundTo } from '../../../shared/utils/numbers';
 
-const MINUTE_MS = 60_000;
 const MAX_EPISODE_GAP_MS = 60 * MINUTE_MS;
 const MIN_DAYTIME_SLEEP_MS = 180 * MINUTE_MS;
 

@@ -1,10 +1,9 @@
-import { formatClock, formatHoursAndMinutes } from '../../../shared/utils/durations';
+import { formatClock, formatHoursAndMinutes, MINUTE_MS } from '../../../shared/utils/durations';
 import { isCountedInReps } from '../../../shared/utils/exerciseRules';
 import { formatCount } from '../../../shared/utils/numbers';
 import { formatQuantity } from '../../../shared/utils/units';
 
 const WEIGHT_SIGNS = { added: '+', assistance: '−' };
-const MINUTE_MS = 60_000;
 
 /** Returns the profile's `units` with the weight unit of an exercise's `setting`, if it has one. */
 export function getExerciseUnits(units, setting) {

@@ -1,10 +1,8 @@
 import { round, truncate } from 'lodash-es';
 import moment from 'moment-timezone';
+import { KG_PER_LB, M_PER_KM, M_PER_MI } from '../../../units.js';
 import { sanitizeUserText } from '../../language-model/promptText.js';
 
-const KG_PER_LB = 0.45359237;
-const M_PER_KM = 1000;
-const M_PER_MI = 1609.344;
 const MAX_TITLE_LENGTH = 40;
 
 export function getWeightUnit({ profile }) {

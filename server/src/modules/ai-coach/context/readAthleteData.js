@@ -2,9 +2,9 @@ import { groupBy, map, uniq } from 'lodash-es';
 import moment from 'moment-timezone';
 import { customExercises } from '../../exercises/collections.js';
 import { listExercises } from '../../exercises/repository.js';
-import { PROFILE_ID, profiles } from '../../profile/collections.js';
+import { findProfile } from '../../profile/repository.js';
 import { listSuitableExercises } from '../../program-design/rules/selectExercises.js';
-import { findRecord, findRecords } from '../../records/repository.js';
+import { findRecords } from '../../records/repository.js';
 import { calculateMinKcal } from './calculateMinKcal.js';
 import {
   findLatestWeight,
@@ -101,7 +101,7 @@ async function readDailyLogs(database, userId, { profile, year, today, weekStart
 
 /** Reads what the coach knows about `userId`. No query reads more as the history grows. */
 export async function readAthleteData(database, userId) {
-  const profile = await findRecord(database, profiles, userId, PROFILE_ID);
+  const profile = await findProfile(database, userId);
   const basics = { profile, ...getLocalCalendar(profile?.timeZone) };
   return {
     ...basics,

@@ -1,3 +1,5 @@
+import { KG_PER_LB, M_PER_KM, M_PER_MI } from '../../../units.js';
+
 /**
  * The CSV dialects, by the app that writes them.
  *
@@ -65,14 +67,11 @@ export const DIALECTS = [
 
 export const REQUIRED_FIELDS = ['start', 'exerciseName', 'setNumber', 'weight', 'reps'];
 
-const KG_PER_POUND = 0.45359237;
-const METERS_PER_MILE = 1609.344;
-
 /** Kilograms or metres in one of each unit, by field. */
 export const UNIT_FACTORS = {
-  weight: new Map(Object.entries({ kg: 1, kgs: 1, lb: KG_PER_POUND, lbs: KG_PER_POUND })),
+  weight: new Map(Object.entries({ kg: 1, kgs: 1, lb: KG_PER_LB, lbs: KG_PER_LB })),
   distance: new Map(
-    Object.entries({ m: 1, meters: 1, km: 1000, mi: METERS_PER_MILE, miles: METERS_PER_MILE }),
+    Object.entries({ m: 1, meters: 1, km: M_PER_KM, mi: M_PER_MI, miles: M_PER_MI }),
   ),
 };
 
