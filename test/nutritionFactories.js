@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 export function buildMeal(fields) {
   return {
     date: '2027-01-08',
@@ -15,6 +17,7 @@ export function buildMeal(fields) {
 
 export function buildFood(fields) {
   return {
+    id: randomUUID(),
     name: 'Oat flakes',
     per100g: { kcal: 372, protein: 13.5, carbs: 58, fat: 7 },
     portions: [],
