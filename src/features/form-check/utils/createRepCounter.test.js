@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import clamp from 'lodash/clamp';
 import {
   addPlateMotion,
   buildSetFrames,
