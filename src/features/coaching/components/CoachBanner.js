@@ -62,7 +62,8 @@ function ClientMessagesPrompt() {
 
 /** Today's prompts for unread messages and a due check-in. It renders nothing while it loads. */
 export function CoachBanner({ today }) {
-  const { data: coaches = [] } = useCoaches();
+  // BackgroundTasks fetches the list, which keeps its request out of the launch.
+  const { data: coaches = [] } = useCoaches({ enabled: false });
   const isCoach = useAccount().role === 'coach';
 
   return (

@@ -18,9 +18,10 @@ function selectClients(clients) {
 }
 
 /** Queries the CoachSummary of each of the user's coaches. */
-export function useCoaches() {
+export function useCoaches(options) {
   const api = useApi();
   return useQuery({
+    ...options,
     meta: { isPersisted: true },
     queryKey: COACHES_KEY,
     queryFn: async () => (await api.get('/coach-links/coaches')).items,
