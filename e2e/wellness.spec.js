@@ -116,3 +116,13 @@ test('stopping a supplement cancels its reminders', async ({ phone }) => {
 
   await expect.poll(listReminders).toEqual([]);
 });
+
+test('a sheet that is taller than the phone keeps its Save button in view', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.launchApp(await createAccount());
+  await openSupplements(phone);
+
+  await phone.press('Add a supplement');
+
+  await expect(phone.getControl('Save supplement')).toBeInViewport({ ratio: 1 });
+});

@@ -5,7 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { applyOpacity, colors, radius, spacing } from '../theme';
+import { applyOpacity, colors, radius, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { useSheetRegistration } from './SheetHost';
@@ -13,6 +13,7 @@ import { Text } from './Text';
 import { useSheetKeyboard } from './useSheetKeyboard';
 
 const FADE_DURATION_MS = 150;
+const PINNED_BUTTON_HEIGHT = spacing.md + sizes.button;
 
 function SheetHandle() {
   return <View style={styles.handle} />;
@@ -25,11 +26,24 @@ function SheetBackground({ style }) {
 /**
  * A bottom sheet, open for as long as it is mounted: `{isOpen && <Sheet onClose={…} />}`. Unmount
  * it before navigating. With `hasUnsavedInput`, a stray swipe or backdrop tap does not close it.
+ *
+ * @param props.pinnedButton One Button that stays in view, above the keyboard, while the children
+ *   scroll.
  */
-export function Sheet({ title, label, labelColor, hasUnsavedInput = false, onClose, children }) {
+export function Sheet({
+  title,
+  label,
+  labelColor,
+  pinnedButton,
+  hasUnsavedInput = false,
+  onClose,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const topInset = insets.top + spacing.xl;
-  const { keyboardHeight, scrollRef, contentRef } = useSheetKeyboard(topInset);
+  const pinnedHeight = pinnedButton ? PINNED_BUTTON_HEIGHT : 0;
+  const { keyboardHeight, scrollRef, contentRef } = useSheetKeyboard(topInset, pinnedHeight);
+  const bottomInset = Math.max(insets.bottom, keyboardHeight) + spacing.lg;
   useSheetRegistration();
   useHardwareBack(onClose);
 
@@ -60,31 +74,33 @@ export function Sheet({ title, label, labelColor, hasUnsavedInput = false, onClo
           backgroundComponent={SheetBackground}
           onClose={onClose}
         >
-          <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-            <Stack
-              ref={contentRef}
-              collapsable={false}
-              style={[
-                styles.content,
-                { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
-              ]}
-            >
-              <Row>
-                <Stack gap="none" isFlexible>
-                  {Boolean(label) && (
-                    <Text variant="label" color={labelColor}>
-                      {label}
+          <View style={styles.fill}>
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+              <Stack
+                ref={contentRef}
+                collapsable={false}
+                style={[styles.content, { paddingBottom: pinnedHeight + bottomInset }]}
+              >
+                <Row>
+                  <Stack gap="none" isFlexible>
+                    {Boolean(label) && (
+                      <Text variant="label" color={labelColor}>
+                        {label}
+                      </Text>
+                    )}
+                    <Text variant="heading" role="heading">
+                      {title}
                     </Text>
-                  )}
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                </Stack>
-                <IconButton icon={X} label="Close" onPress={onClose} />
-              </Row>
-              {children}
-            </Stack>
-          </BottomSheetScrollView>
+                  </Stack>
+                  <IconButton icon={X} label="Close" onPress={onClose} />
+                </Row>
+                {children}
+              </Stack>
+            </BottomSheetScrollView>
+            {pinnedButton && (
+              <View style={[styles.footer, { paddingBottom: bottomInset }]}>{pinnedButton}</View>
+            )}
+          </View>
         </BottomSheet>
       </Animated.View>
     </Portal>
@@ -109,5 +125,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.borderStrong,
   },
+  fill: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
+  // The sheet takes its height from the scrolling content, so the footer overlays its padding.
+  footer: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: 0,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
+  },
 });

@@ -9,13 +9,15 @@ const RESERVED_HEIGHT = 64;
 
 /**
  * A sheet grows by `keyboardHeight`, up to `topInset`. When that leaves the focused input covered,
- * this scrolls it into view. `contentRef` is for the child of the scroll view.
+ * this scrolls it into view, above a button of `pinnedHeight`. `contentRef` is for the child of the
+ * scroll view.
  */
-export function useSheetKeyboard(topInset) {
+export function useSheetKeyboard(topInset, pinnedHeight) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const visibleHeight = useWindowDimensions().height - topInset - keyboardHeight - RESERVED_HEIGHT;
+  const visibleHeight =
+    useWindowDimensions().height - topInset - pinnedHeight - keyboardHeight - RESERVED_HEIGHT;
 
   useEffect(() => {
     if (keyboardHeight === 0) return undefined;

@@ -59,6 +59,7 @@ export function BodyEntrySheet({ entry, onClose }) {
   return (
     <Sheet
       title={entry.id ? 'Edit entry' : 'Add entry'}
+      pinnedButton={<Button label="Save entry" onPress={handleSubmit(saveEntry)} />}
       hasUnsavedInput={isDirty}
       onClose={onClose}
     >
@@ -92,7 +93,6 @@ export function BodyEntrySheet({ entry, onClose }) {
           onPress={showAllFields}
         />
       )}
-      <Button label="Save entry" onPress={handleSubmit(saveEntry)} />
       {entry.id && (
         <Button label="Delete entry" variant="plain" color={colors.red} onPress={deleteEntry} />
       )}

@@ -34,7 +34,12 @@ export function EditSessionSheet({ session, editor, onClose }) {
   }
 
   return (
-    <Sheet title="Edit workout" hasUnsavedInput={isDirty} onClose={onClose}>
+    <Sheet
+      title="Edit workout"
+      pinnedButton={<Button label="Save workout" onPress={handleSubmit(saveSession)} />}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
+    >
       <FormField control={control} name="title" label="Name" />
       <Controller
         control={control}
@@ -43,7 +48,6 @@ export function EditSessionSheet({ session, editor, onClose }) {
       />
       <FormField control={control} name="durationMinutes" label="Length" unit="min" isNumeric />
       <FormField control={control} name="notes" label="Notes" multiline />
-      <Button label="Save workout" onPress={handleSubmit(saveSession)} />
     </Sheet>
   );
 }

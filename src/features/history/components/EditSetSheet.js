@@ -54,6 +54,7 @@ export function EditSetSheet({ set, exercise, editor, onClose }) {
     <Sheet
       label={exercise.name}
       title={set.id ? 'Edit set' : 'Add set'}
+      pinnedButton={<Button label="Save set" onPress={handleSubmit(saveSet)} />}
       hasUnsavedInput={isDirty}
       onClose={onClose}
     >
@@ -82,7 +83,6 @@ export function EditSetSheet({ set, exercise, editor, onClose }) {
         )}
       />
       <FormField control={control} name="notes" label="Note" placeholder="Optional" />
-      <Button label="Save set" onPress={handleSubmit(saveSet)} />
       {set.id && (
         <Button label="Delete set" variant="plain" color={colors.red} onPress={deleteSet} />
       )}

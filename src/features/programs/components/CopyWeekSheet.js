@@ -10,7 +10,17 @@ export function CopyWeekSheet({ week, weekCount, onCopy, onClose }) {
   const hasTargets = targetWeeks.length > 0;
 
   return (
-    <Sheet title={`Copy week ${week}`} onClose={onClose}>
+    <Sheet
+      title={`Copy week ${week}`}
+      pinnedButton={
+        <Button
+          label={hasTargets ? `Copy to ${formatCount(targetWeeks.length, 'week')}` : 'Copy'}
+          isDisabled={!hasTargets}
+          onPress={() => onCopy(targetWeeks)}
+        />
+      }
+      onClose={onClose}
+    >
       <Text>It replaces the weeks you choose. Finished days stay as they are.</Text>
       <ChipSelect
         label="Weeks to replace"
@@ -25,11 +35,6 @@ export function CopyWeekSheet({ week, weekCount, onCopy, onClose }) {
           onPress={() => setTargetWeeks(range(week + 1, weekCount + 1))}
         />
       )}
-      <Button
-        label={hasTargets ? `Copy to ${formatCount(targetWeeks.length, 'week')}` : 'Copy'}
-        isDisabled={!hasTargets}
-        onPress={() => onCopy(targetWeeks)}
-      />
     </Sheet>
   );
 }

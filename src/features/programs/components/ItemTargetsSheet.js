@@ -29,7 +29,14 @@ export function ItemTargetsSheet({ item, exercise, onSave, onClose }) {
   const { label, examples } = describeTargetField(exercise, units);
 
   return (
-    <Sheet title={exercise.name} hasUnsavedInput={formState.isDirty} onClose={onClose}>
+    <Sheet
+      title={exercise.name}
+      pinnedButton={
+        <Button label="Done" onPress={handleSubmit((targets) => onSave({ ...item, ...targets }))} />
+      }
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+    >
       <Controller control={control} name="sets" render={renderSetsStepper} />
       <FormField
         control={control}
@@ -70,7 +77,6 @@ export function ItemTargetsSheet({ item, exercise, onSave, onClose }) {
           style={styles.field}
         />
       </Row>
-      <Button label="Done" onPress={handleSubmit((targets) => onSave({ ...item, ...targets }))} />
     </Sheet>
   );
 }

@@ -37,6 +37,12 @@ export function ItemSheet({ item, today, onClose }) {
   return (
     <Sheet
       title={item.id ? 'Edit supplement' : 'New supplement'}
+      pinnedButton={
+        <Button
+          label={item.isStopped ? 'Start again' : 'Save supplement'}
+          onPress={handleSubmit(saveItem)}
+        />
+      }
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >
@@ -52,10 +58,6 @@ export function ItemSheet({ item, today, onClose }) {
           )}
         />
       )}
-      <Button
-        label={item.isStopped ? 'Start again' : 'Save supplement'}
-        onPress={handleSubmit(saveItem)}
-      />
       {item.id && !item.isStopped && (
         <Button label="Stop taking" variant="plain" color={colors.red} onPress={stopItem} />
       )}

@@ -21,11 +21,11 @@ export function AddMealSheet({ draft, destination, onClose, onAdded = onClose, c
   return (
     <Sheet
       title={meal.name || QUICK_ADD_NAME}
+      pinnedButton={<Button label="Add food" onPress={handleSubmit(addMeal)} />}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >
       <MealFields control={control} meal={meal} />
-      <Button label="Add food" onPress={handleSubmit(addMeal)} />
       {children}
     </Sheet>
   );

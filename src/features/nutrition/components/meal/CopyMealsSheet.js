@@ -26,14 +26,18 @@ export function CopyMealsSheet({ title, meals, today, onClose }) {
   }
 
   return (
-    <Sheet title={title} label={summarizeMeals(meals)} onClose={onClose}>
+    <Sheet
+      title={title}
+      label={summarizeMeals(meals)}
+      pinnedButton={<Button label={`Copy to ${dayText}`} onPress={addCopies} />}
+      onClose={onClose}
+    >
+      {isSingleSlot && <SlotPicker value={slot} onChange={setSlot} />}
       <Calendar
         selectedDay={date}
         maxDay={addDays(today, MAX_FUTURE_DAY_COUNT)}
         onSelect={setDate}
       />
-      {isSingleSlot && <SlotPicker value={slot} onChange={setSlot} />}
-      <Button label={`Copy to ${dayText}`} onPress={addCopies} />
     </Sheet>
   );
 }

@@ -30,6 +30,7 @@ export function EditMealSheet({ meal, onCopy, onClose }) {
       title="Edit meal"
       label={meal.aiEstimated && 'Estimate'}
       labelColor={colors.amber}
+      pinnedButton={<Button label="Save meal" onPress={handleSubmit(saveMeal)} />}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >
@@ -40,7 +41,6 @@ export function EditMealSheet({ meal, onCopy, onClose }) {
         name="date"
         render={({ field }) => <DayField day={field.value} onChange={field.onChange} />}
       />
-      <Button label="Save meal" onPress={handleSubmit(saveMeal)} />
       <Row justify="space-evenly">
         <Button
           label="Copy"

@@ -42,6 +42,7 @@ export function PlatesSheet({ resolvedItem: { exercise, loading }, onClose }) {
     <Sheet
       label={exercise.name}
       title="Bar and plates"
+      pinnedButton={<Button label="Save" onPress={handleSubmit(savePlates)} />}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >
@@ -60,7 +61,6 @@ export function PlatesSheet({ resolvedItem: { exercise, loading }, onClose }) {
         )}
       />
       <FieldError message={formState.errors.plates?.message} />
-      <Button label="Save" onPress={handleSubmit(savePlates)} />
     </Sheet>
   );
 }
