@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MIN_BAR_HEIGHT = 3;
+const AXIS_LABEL_HEIGHT = 14;
 
 /** Rounds `value` up to two significant digits. */
 function getAxisMaximum(value) {
@@ -16,13 +17,15 @@ function getAxisMaximum(value) {
 
 /**
  * Bars for a few periods: `{ key, label, value, readout, color? }`. A tap shows a bar's `readout`
- * in place of `caption`. `targetValue` draws a reference line.
+ * in place of `caption`. A labelled line marks `targetValue`, or else the top of the axis.
  */
 export function BarChart({ bars, caption, color = colors.green, targetValue = 0, height = 120 }) {
   const [selectedKey, setSelectedKey] = useState(null);
   const selectedBar = bars.find(({ key }) => key === selectedKey);
   const axisMaximum = getAxisMaximum(Math.max(1, targetValue, ...bars.map(({ value }) => value)));
   const getHeight = (value) => (value / axisMaximum) * height;
+  const lineValue = targetValue || axisMaximum;
+  const lineTop = height - getHeight(lineValue);
 
   return (
     <Stack>
@@ -36,8 +39,11 @@ export function BarChart({ bars, caption, color = colors.green, targetValue = 0,
       </Text>
       <Row gap="sm" align="flex-start">
         <View style={[styles.axis, { height }]}>
-          <Text variant="metric" style={styles.axisLabel}>
-            {formatNumber(axisMaximum)}
+          <Text
+            variant="metric"
+            style={[styles.axisLabel, { top: lineTop - AXIS_LABEL_HEIGHT / 2 }]}
+          >
+            {formatNumber(lineValue)}
           </Text>
           <Text variant="metric" style={styles.axisLabel}>
             0
@@ -69,9 +75,7 @@ export function BarChart({ bars, caption, color = colors.green, targetValue = 0,
               </Text>
             </Touchable>
           ))}
-          {targetValue > 0 && (
-            <View style={[styles.targetLine, { top: height - getHeight(targetValue) }]} />
-          )}
+          <View style={[styles.line, targetValue > 0 && styles.targetLine, { top: lineTop }]} />
         </Row>
       </Row>
     </Stack>
@@ -80,18 +84,19 @@ export function BarChart({ bars, caption, color = colors.green, targetValue = 0,
 
 const styles = StyleSheet.create({
   axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  axisLabel: { fontSize: 11, lineHeight: 14 },
+  axisLabel: { fontSize: 11, lineHeight: AXIS_LABEL_HEIGHT },
   column: { flex: 1, alignItems: 'center', gap: spacing.sm },
   slot: { width: '68%', justifyContent: 'flex-end' },
   bar: { borderRadius: 6 },
   barLabel: { width: 60, pointerEvents: 'none' },
   dimmed: { opacity: 0.4 },
-  targetLine: {
+  line: {
     position: 'absolute',
     left: 0,
     right: 0,
     height: 1,
-    backgroundColor: colors.textTertiary,
+    backgroundColor: colors.border,
     pointerEvents: 'none',
   },
+  targetLine: { backgroundColor: colors.textTertiary },
 });

@@ -8,7 +8,7 @@ const LABEL_INTERVAL = 4;
 
 /** @param props.weeks The result of `sumWeeks`, ending with the current week. */
 export function WeeklyVolumeCard({ weeks, weightUnit }) {
-  const currentWeek = weeks.at(-1);
+  const [previousWeek, currentWeek] = weeks.slice(-2);
   const bars = weeks.map((week, index) => {
     const dayText = formatDay(week.weekStart, 'D MMM');
     const volumeText = formatQuantity(week.volumeKg, weightUnit, 0);
@@ -32,7 +32,11 @@ export function WeeklyVolumeCard({ weeks, weightUnit }) {
       </Stack>
       <BarChart
         bars={bars}
-        caption={`Last week ${formatQuantity(weeks.at(-2).volumeKg, weightUnit, 0)}`}
+        caption={
+          previousWeek.sessionCount > 0
+            ? `Last week ${formatQuantity(previousWeek.volumeKg, weightUnit, 0)}`
+            : 'No workouts last week'
+        }
       />
     </Card>
   );

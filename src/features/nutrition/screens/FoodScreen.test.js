@@ -143,3 +143,9 @@ test('the calculator says why it gives an underweight user no deficit', async ()
 
   expect(await screen.findByText(/already low for your height/)).toBeOnTheScreen();
 });
+
+test("labels the week chart's line with the target", async () => {
+  await renderFoodTab({ records: { nutritionTargets: [{ ...TARGET, kcal: 2134 }] } });
+
+  expect(await screen.findByText('2,134')).toBeOnTheScreen();
+});
