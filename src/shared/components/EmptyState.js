@@ -27,8 +27,10 @@ export function EmptyState({ icon, color, title, message, children }) {
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.gutter,
+    width: '100%',
+    maxWidth: 296,
     paddingVertical: spacing.xl,
   },
   actions: { width: '100%', maxWidth: 280 },

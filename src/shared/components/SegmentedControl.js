@@ -16,7 +16,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length === 2 && styles.halfSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
+  halfSegment: { flexBasis: 0 },
   thumb: {
     flex: 1,
     alignItems: 'center',

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { Pressable, StyleSheet, TextInput } from 'react-native';
+import { Pressable, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { colors, fonts, radius, spacing } from '../theme';
 import { parseDecimal, roundTo } from '../utils/numbers';
 import { FieldError } from './FieldError';
@@ -12,8 +12,12 @@ import { Text } from './Text';
 
 const MAX_TEXT_LENGTH = 8;
 const MAX_FONT_SIZE = 36;
+const MIN_INPUT_WIDTH = 56;
 const MAX_INPUT_WIDTH = 112;
 const MONO_CHARACTER_WIDTH_EM = 0.6;
+const UNIT_CHARACTER_WIDTH = 7.5;
+// The screen's gutters, a card's padding, both buttons and the space beside them.
+const RESERVED_WIDTH = 206;
 
 /**
  * A number that is typed, or stepped by `step` within `min` and `max`. Like a TextField, it holds
@@ -23,7 +27,7 @@ export function Stepper({
   label,
   text,
   onChangeText,
-  unit,
+  unit = '',
   step = 1,
   min = 0,
   max,
@@ -33,7 +37,10 @@ export function Stepper({
 }) {
   const inputRef = useRef(null);
   const widthEm = Math.max(text.length, 1) * MONO_CHARACTER_WIDTH_EM;
-  const fontSize = Math.min(MAX_FONT_SIZE, MAX_INPUT_WIDTH / widthEm);
+  const availableWidth =
+    useWindowDimensions().width - RESERVED_WIDTH - unit.length * UNIT_CHARACTER_WIDTH;
+  const maxInputWidth = clamp(availableWidth, MIN_INPUT_WIDTH, MAX_INPUT_WIDTH);
+  const fontSize = Math.min(MAX_FONT_SIZE, maxInputWidth / widthEm);
 
   function addStep(direction) {
     const value = parseText(text, max) || 0;

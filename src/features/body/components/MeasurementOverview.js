@@ -1,5 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import { Button, Card, EmptyState, Row, StatTile } from '../../../shared/components';
+import { Button, EmptyState, ListCard, Row, StatTile } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { formatNumber } from '../../../shared/utils/numbers';
 import { fromMetric } from '../../../shared/utils/units';
@@ -32,7 +32,7 @@ export function MeasurementOverview({ field, latestReadings, onSelectField, onAd
       {latestReadings[field] ? (
         <MeasurementCard key={field} field={field} lastDay={latestReadings[field].day} />
       ) : (
-        <Card isDashed>
+        <ListCard isDashed>
           <EmptyState
             icon={Ruler}
             color={colors.teal}
@@ -41,7 +41,7 @@ export function MeasurementOverview({ field, latestReadings, onSelectField, onAd
           >
             <Button label="Add a reading" variant="outline" isCompact onPress={onAddEntry} />
           </EmptyState>
-        </Card>
+        </ListCard>
       )}
       <Row gap="sm">{TILE_FIELDS.map(renderTile)}</Row>
     </>

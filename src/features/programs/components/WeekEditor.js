@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
-import { Button, Card, EmptyState, ListCard, ListRow, SwitchRow } from '../../../shared/components';
+import { Button, EmptyState, ListCard, ListRow, SwitchRow } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { LIMITS } from '../../../shared/utils/limits';
 import { useExercisesById } from '../hooks/useExercisesById';
@@ -21,7 +21,7 @@ import { DayEditor } from './DayEditor';
 
 function RepeatedWeekCard({ repeatedWeek, onCustomize }) {
   return (
-    <Card isDashed>
+    <ListCard isDashed>
       <EmptyState
         icon={Repeat}
         color={colors.teal}
@@ -30,7 +30,7 @@ function RepeatedWeekCard({ repeatedWeek, onCustomize }) {
       >
         <Button label="Change this week" variant="outline" isCompact onPress={onCustomize} />
       </EmptyState>
-    </Card>
+    </ListCard>
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Layers from 'lucide-react-native/icons/layers';
 
-import { Card, ListCard, ListRow, Skeleton } from '../../../shared/components';
+import { ListCard, ListRow, Skeleton } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { NoProgramState, ProgramWeeks, useActiveProgramProgress } from '../../programs';
 import { StartWorkoutButton } from '../../workout';
@@ -18,9 +18,9 @@ export function ProgramSection() {
       {progress ? (
         <ProgramWeeks progress={progress} />
       ) : (
-        <Card isDashed>
+        <ListCard isDashed>
           <NoProgramState title="No active program" />
-        </Card>
+        </ListCard>
       )}
       <StartWorkoutButton
         label="Start empty workout"

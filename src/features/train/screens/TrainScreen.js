@@ -45,6 +45,7 @@ export function TrainScreen() {
         ListHeaderComponent={overview}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
+        ListFooterComponentStyle={styles.footer}
         {...(section === 'history' ? historyListProps : { data: [], ListFooterComponent: cards })}
       />
     </Screen>
@@ -58,5 +59,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  cards: { marginTop: spacing.md },
+  footer: { flexGrow: 1 },
+  cards: { flexGrow: 1, marginTop: spacing.md },
 });
