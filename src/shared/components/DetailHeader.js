@@ -6,10 +6,14 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-/** A back button and a centred title. The child is an optional action at the right. */
+/**
+ * A back button and a centred title above a `subtitle` in prose or a `metric` line in figures. The
+ * child is an optional action at the right.
+ */
 export function DetailHeader({
   title,
   subtitle,
+  metric,
   backIcon = ChevronLeft,
   backLabel = 'Back',
   onBack,
@@ -26,8 +30,13 @@ export function DetailHeader({
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="metric" align="center" numberOfLines={1}>
+          <Text variant="caption" align="center" numberOfLines={1}>
             {subtitle}
+          </Text>
+        )}
+        {Boolean(metric) && (
+          <Text variant="metric" align="center" numberOfLines={1}>
+            {metric}
           </Text>
         )}
       </Stack>

@@ -52,7 +52,7 @@ export function QuestionStepper({ questionnaire, answers, onChangeAnswers, onFin
   const header = (
     <DetailHeader
       title={title}
-      subtitle={`${index + 1} of ${questions.length}`}
+      metric={`${index + 1} of ${questions.length}`}
       backIcon={X}
       backLabel="Finish later"
     >

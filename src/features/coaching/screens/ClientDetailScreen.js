@@ -34,7 +34,7 @@ function ClientDetail({ client }) {
   const [section, setSection] = useState(unreadCheckInId ? 'checkIns' : 'overview');
 
   const header = (
-    <DetailHeader title={name} subtitle={formatWeekAdherence(getWeekAdherence(client, today))}>
+    <DetailHeader title={name} metric={formatWeekAdherence(getWeekAdherence(client, today))}>
       <LinkMenu
         link={client}
         actions={[

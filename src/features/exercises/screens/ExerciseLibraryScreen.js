@@ -20,7 +20,7 @@ export function ExerciseLibraryScreen({ navigation }) {
   const header = (
     <DetailHeader
       title="Exercise library"
-      subtitle={hasCatalog && formatCount(exercises.length, 'exercise')}
+      metric={hasCatalog && formatCount(exercises.length, 'exercise')}
     >
       <IconButton icon={Plus} label="New exercise" onPress={() => setNewExerciseName('')} />
     </DetailHeader>

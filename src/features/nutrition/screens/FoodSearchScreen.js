@@ -43,10 +43,7 @@ export function FoodSearchScreen({ navigation, route }) {
   }
 
   const header = (
-    <DetailHeader
-      title={formatDestination(destination, today)}
-      subtitle={summarizeMeals(slotMeals)}
-    >
+    <DetailHeader title={formatDestination(destination, today)} metric={summarizeMeals(slotMeals)}>
       <IconButton
         icon={ScanBarcode}
         label="Scan a barcode"

@@ -45,7 +45,7 @@ function TargetEditor({ target, weightKg, today }) {
       header={
         <DetailHeader
           title={TITLE}
-          subtitle={target && `Now ${formatNumber(target.kcal)} kcal a day`}
+          metric={target && `Now ${formatNumber(target.kcal)} kcal a day`}
         />
       }
       footer={<Button label="Save targets" onPress={form.handleSubmit(saveAndLeave)} />}

@@ -25,7 +25,7 @@ export function DesignDayOverlay({ design, day, exercisesById, onSwap, onClose }
   }
 
   const header = (
-    <DetailHeader title={day.title} subtitle={formatWeekLabel(design, day.week)} onBack={onClose} />
+    <DetailHeader title={day.title} metric={formatWeekLabel(design, day.week)} onBack={onClose} />
   );
   return (
     <>

@@ -25,7 +25,7 @@ export function ProgramDayScreen({ navigation, route }) {
   const { program, statusByDayId } = progress;
   const isDone = statusByDayId[dayId] === 'done';
   const header = (
-    <DetailHeader title={program.title} subtitle={formatWeekLabel(program, day.week)}>
+    <DetailHeader title={formatWeekLabel(program, day.week)} subtitle={program.title}>
       {!isDone && (
         <IconButton
           icon={Pencil}

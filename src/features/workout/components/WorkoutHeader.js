@@ -12,7 +12,7 @@ export function WorkoutHeader({ onOpenMenu }) {
   return (
     <DetailHeader
       title={title}
-      subtitle={startedAtMs && <ElapsedTime startedAtMs={startedAtMs} />}
+      metric={startedAtMs && <ElapsedTime startedAtMs={startedAtMs} />}
       backIcon={ChevronDown}
       backLabel="Minimise"
       onBack={navigation.popToTop}
