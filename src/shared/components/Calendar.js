@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../hooks/useToday';
 import { colors, radius, sizes } from '../theme';
 import { addDays, addMonths, formatDay, getMonth, getWeekStart, listDays } from '../utils/days';
 import { IconButton } from './IconButton';
@@ -14,6 +15,7 @@ const GRID_DAY_COUNT = 6 * 7;
 
 /** A month grid that selects one day up to `maxDay`. */
 export function Calendar({ selectedDay, maxDay, onSelect }) {
+  const today = useToday();
   const [monthStart, setMonthStart] = useState(`${getMonth(selectedDay)}-01`);
   const gridStart = getWeekStart(monthStart);
   const weeks = chunk(listDays(gridStart, addDays(gridStart, GRID_DAY_COUNT - 1)), 7);
@@ -31,7 +33,7 @@ export function Calendar({ selectedDay, maxDay, onSelect }) {
         isDisabled={day > maxDay}
         haptic="selection"
         onPress={() => onSelect(day)}
-        style={[styles.cell, isSelected && styles.selected]}
+        style={[styles.cell, day === today && styles.today, isSelected && styles.selected]}
       >
         <Text variant="numberSmall" color={isSelected ? colors.background : undefined}>
           {formatDay(day, 'D')}
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.inset,
   },
+  today: { borderWidth: 1, borderColor: colors.textTertiary },
   selected: { backgroundColor: colors.textPrimary },
 });

@@ -26,7 +26,7 @@ export function OptionList({ label, options, value, onChange, color = colors.tex
               isSelected ? (
                 <CircleCheck size={22} color={color} />
               ) : (
-                <Circle size={22} color={colors.borderStrong} />
+                <Circle size={22} color={colors.textTertiary} />
               )
             }
             style={[

@@ -29,7 +29,7 @@ export const ExerciseRow = memo(function ExerciseRow({ exercise, isSelected, onP
       iconColor={color}
       accessory={
         isCheckbox && (
-          <CheckIcon size={24} color={isSelected ? colors.green : colors.borderStrong} />
+          <CheckIcon size={24} color={isSelected ? colors.green : colors.textTertiary} />
         )
       }
       onPress={() => onPress(exercise)}

@@ -13,7 +13,7 @@ import { addSet, selectSet } from '../../utils/setTransitions';
 function SetStatus({ status }) {
   if (status === 'skipped') return <Badge label="Skipped" />;
   if (status === 'completed') return <CircleCheck size={22} color={colors.green} />;
-  return <Circle size={22} color={colors.borderStrong} />;
+  return <Circle size={22} color={colors.textTertiary} />;
 }
 
 /** Every set of one exercise beside last time's. A tap opens that set's card. */
