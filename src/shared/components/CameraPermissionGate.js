@@ -5,12 +5,15 @@ import { useServices } from '../hooks/useServices';
 import { colors } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 /**
  * Renders its children once the camera is permitted, asking on first use. After a denial it shows
  * `explanation`, a Settings button and `alternativeAction`, and checks again on resume.
+ *
+ * @param props.deniedHeader For a gate outside a Screen: the denial gets one with this header.
  */
-export function CameraPermissionGate({ explanation, alternativeAction, children }) {
+export function CameraPermissionGate({ explanation, alternativeAction, deniedHeader, children }) {
   const { permissions } = useServices();
   const { data: status, refetch } = useQuery({
     queryKey: ['cameraPermission'],
@@ -24,7 +27,8 @@ export function CameraPermissionGate({ explanation, alternativeAction, children 
 
   if (status === 'granted') return children;
   if (status !== 'denied') return null;
-  return (
+
+  const deniedState = (
     <EmptyState
       icon={CameraOff}
       color={colors.amber}
@@ -35,4 +39,5 @@ export function CameraPermissionGate({ explanation, alternativeAction, children 
       {alternativeAction}
     </EmptyState>
   );
+  return deniedHeader ? <Screen header={deniedHeader}>{deniedState}</Screen> : deniedState;
 }

@@ -4,6 +4,7 @@ import { Button, CameraPermissionGate } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { summarizeSet } from '../utils/summarizeSet';
 import { FailureView } from './FailureView';
+import { FormCheckHeader } from './FormCheckHeader';
 import { LiveView } from './LiveView';
 import { ReviewView } from './ReviewView';
 import { SetupView } from './SetupView';
@@ -28,6 +29,7 @@ export function FormCheckView({ exercise, onResult, onClose }) {
       <CameraPermissionGate
         explanation="Form check needs the camera to count your reps. The picture never leaves this phone."
         alternativeAction={<Button label="Enter reps by hand" variant="plain" onPress={onClose} />}
+        deniedHeader={<FormCheckHeader {...viewProps} />}
       >
         {stage === 'setup' && <SetupView {...viewProps} onStart={startSet} />}
         {stage === 'live' && <LiveView {...viewProps} onFinish={finishSet} />}

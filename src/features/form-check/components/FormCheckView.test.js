@@ -137,6 +137,17 @@ test('keeps the count through a minute in the background', async () => {
   expect(screen.getByLabelText('2 reps')).toBeOnTheScreen();
 });
 
+test('can be closed when the camera is denied', async () => {
+  const onClose = jest.fn();
+  await renderWithProviders(() => <FormCheckView exercise={EXERCISE} onClose={onClose} />, {
+    settings: { cameraPermission: 'denied' },
+  });
+
+  await pressButton('Close');
+
+  expect(onClose).toHaveBeenCalled();
+});
+
 test('offers manual entry when a model fails to load', async () => {
   const { onClose } = await startFormCheck('modelFailure');
 

@@ -23,7 +23,7 @@ function getBanner(status, guide) {
   }[status];
 }
 
-/** Says why the counter is not counting. */
+/** Says why the counter is not counting. It covers its parent and grows upward. */
 export function FramingBanner({ store, liftId }) {
   const status = useStore(store, (state) => state.status);
   if (status === 'counting') return null;
@@ -44,7 +44,10 @@ export function FramingBanner({ store, liftId }) {
 
 const styles = StyleSheet.create({
   banner: {
-    alignSelf: 'center',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     gap: spacing.xs,
   },

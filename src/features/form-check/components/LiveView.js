@@ -48,9 +48,11 @@ export function LiveView({ exercise, onFinish, onClose }) {
         <RepCount count={repCount} exerciseName={exercise.name} />
         <View style={styles.stage}>
           <DepthBar store={store} liftId={liftId} />
+        </View>
+        <View>
+          <RepBarsCard store={store} liftId={liftId} />
           <FramingBanner store={store} liftId={liftId} />
         </View>
-        <RepBarsCard store={store} liftId={liftId} />
         <Row gap="sm">
           <IconButton
             icon={isMuted ? VolumeX : Volume2}
