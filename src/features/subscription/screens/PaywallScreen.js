@@ -46,6 +46,14 @@ export function PaywallScreen({ navigation, route }) {
           message={describeBillingResult(result)}
         />
       )}
+      {!isPro && (
+        <SegmentedControl
+          label="Billing period"
+          options={PLAN_OPTIONS}
+          value={plan}
+          onChange={setPlan}
+        />
+      )}
       {isPro ? (
         <Button
           label="Manage subscription"
@@ -80,12 +88,6 @@ export function PaywallScreen({ navigation, route }) {
       <PlanComparison highlightedFeature={feature} />
       {!isPro && (
         <>
-          <SegmentedControl
-            label="Billing period"
-            options={PLAN_OPTIONS}
-            value={plan}
-            onChange={setPlan}
-          />
           <Text variant="caption" align="center">
             You see the price before you pay. Cancel any time and keep everything you saved.
           </Text>
