@@ -24,12 +24,12 @@ export function getPitch(feature) {
 
 /** `starter` and `pro` are true, false or a short text. */
 export const COMPARISON_ROWS = [
+  { feature: 'form_check', label: 'Form check', starter: false, pro: true },
+  { feature: 'ai_coach', label: 'AI coach chat', starter: false, pro: true },
+  { feature: 'ai_programs', label: 'Saved AI programs', starter: '1', pro: 'No limit' },
   { feature: 'logging', label: 'Workouts, food and body', starter: true, pro: true },
   { feature: 'readiness', label: 'Daily readiness', starter: true, pro: true },
   { feature: 'coaching', label: 'Work with your coach', starter: true, pro: true },
-  { feature: 'ai_programs', label: 'Saved AI programs', starter: '1', pro: 'No limit' },
-  { feature: 'form_check', label: 'Form check', starter: false, pro: true },
-  { feature: 'ai_coach', label: 'AI coach chat', starter: false, pro: true },
 ];
 
 export const PLAN_OPTIONS = [
