@@ -1,12 +1,16 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { applyOpacity, colors, radius, spacing } from '../theme';
 import { Stack } from './layout';
 import { ListRow } from './ListRow';
 
+// Below this window width, an icon wraps the descriptions and pushes options out of view.
+const MIN_WIDTH_FOR_ICONS = 360;
+
 /** A single choice among `options`: `{ value, label, description?, icon?, iconColor? }`. */
 export function OptionList({ label, options, value, onChange, color = colors.textPrimary }) {
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <Stack gap="sm" role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -19,7 +23,7 @@ export function OptionList({ label, options, value, onChange, color = colors.tex
             haptic="selection"
             title={option.label}
             subtitle={option.description}
-            icon={option.icon}
+            icon={hasIcons && option.icon}
             iconColor={option.iconColor}
             onPress={() => onChange(option.value)}
             accessory={

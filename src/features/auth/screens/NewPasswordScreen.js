@@ -1,5 +1,6 @@
+import X from 'lucide-react-native/icons/x';
 import { z } from 'zod';
-import { Button, ErrorNotice, PageHeading, Screen } from '../../../shared/components';
+import { Button, DetailHeader, ErrorNotice, PageHeading, Screen } from '../../../shared/components';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { PasswordField } from '../components/credentialFields';
 import { useAuthActions } from '../hooks/useAuthState';
@@ -14,6 +15,7 @@ export function NewPasswordScreen() {
   const { control, handleSubmit } = useSchemaForm(formSchema, { newPassword: '' });
   const changePassword = useChangePassword({ onSuccess: dismissPasswordOffer });
   const submitForm = handleSubmit((values) => changePassword.mutate(values));
+  const header = <DetailHeader backIcon={X} backLabel="Close" onBack={dismissPasswordOffer} />;
   const footer = (
     <>
       <Button label="Save password" isLoading={changePassword.isPending} onPress={submitForm} />
@@ -22,7 +24,7 @@ export function NewPasswordScreen() {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen header={header} footer={footer}>
       <PageHeading
         title="Set a new password"
         message="You're signed in and your e-mail is confirmed. Choose a new password, or sign in with a code next time."

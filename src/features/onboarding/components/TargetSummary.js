@@ -1,7 +1,11 @@
+import { useWindowDimensions } from 'react-native';
 import { Notice, Ring, Row, Stack, StatTile, Text } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { formatNumber } from '../../../shared/utils/numbers';
 import { SAFEGUARD_MESSAGES } from '../../nutrition';
+
+const MAX_RING_SIZE = 190;
+const RING_HEIGHT_FRACTION = 0.27;
 
 function describeTarget({ maintenanceKcal, target }) {
   const maintenanceText = `You use about ${formatNumber(maintenanceKcal)} kcal a day.`;
@@ -12,10 +16,11 @@ function describeTarget({ maintenanceKcal, target }) {
 
 export function TargetSummary({ calculation }) {
   const { kcal, proteinG, carbsG, fatG } = calculation.target;
+  const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().height * RING_HEIGHT_FRACTION);
   return (
-    <Stack gap="lg">
+    <Stack>
       <Stack gap="lg" align="center">
-        <Ring progress={1} size={190} strokeWidth={14}>
+        <Ring progress={1} size={ringSize} strokeWidth={12}>
           <Text variant="numberLarge">{formatNumber(kcal)}</Text>
           <Text variant="caption">kcal a day</Text>
         </Ring>

@@ -9,13 +9,14 @@ import {
   UNIT_OPTIONS,
 } from '../utils/options';
 import { EquipmentSelect } from './EquipmentSelect';
+import { addOptionIcons } from './optionIcons';
 
 const CHOICES = {
   units: { label: 'Units', options: UNIT_OPTIONS },
   sex: { label: 'Sex', options: SEX_OPTIONS },
-  goal: { label: 'Goal', options: GOAL_OPTIONS },
-  experience: { label: 'Experience', options: EXPERIENCE_OPTIONS },
-  activityLevel: { label: 'Activity', options: ACTIVITY_OPTIONS },
+  goal: { label: 'Goal', options: addOptionIcons(GOAL_OPTIONS) },
+  experience: { label: 'Experience', options: addOptionIcons(EXPERIENCE_OPTIONS) },
+  activityLevel: { label: 'Activity', options: addOptionIcons(ACTIVITY_OPTIONS) },
 };
 
 function ChoiceField({ control, name }) {
