@@ -2,8 +2,9 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Stack, Text } from '../../../shared/components';
-import { colors, getDayAccent } from '../../../shared/theme';
+import { colors, getDayAccent, textStyles } from '../../../shared/theme';
 import { formatCount } from '../../../shared/utils/numbers';
 import { formatMuscles } from '../../exercises';
 import { DayDisc } from './DayDisc';
@@ -20,9 +21,9 @@ function StatusMark({ status, accent }) {
 /** `status` is 'done', 'skipped', 'next' or 'upcoming'. */
 export function ProgramDayCard({ day, exercisesById, status = 'upcoming', onPress }) {
   const accent = getDayAccent(day.day);
-  // A day leads with its main lifts, so its first muscles describe it.
+  // A day leads with its main lifts, so the first muscle of each describes it.
   const muscles = uniq(
-    day.items.flatMap(({ exerciseId }) => exercisesById[exerciseId]?.primaryMuscles ?? []),
+    day.items.flatMap(({ exerciseId }) => exercisesById[exerciseId]?.primaryMuscles[0] ?? []),
   );
 
   return (
@@ -39,7 +40,9 @@ export function ProgramDayCard({ day, exercisesById, status = 'upcoming', onPres
                 {formatMuscles(muscles.slice(0, FOCUS_MUSCLE_COUNT)) || 'Workout'}
               </Text>
             </Stack>
-            <StatusMark status={status} accent={accent} />
+            <View style={styles.statusMark}>
+              <StatusMark status={status} accent={accent} />
+            </View>
           </Row>
           <Text variant="metric">
             {formatCount(day.items.length, 'exercise')} ·{' '}
@@ -50,3 +53,8 @@ export function ProgramDayCard({ day, exercisesById, status = 'upcoming', onPres
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The totals run beneath the mark, so this margin centres it in the card.
+  statusMark: { marginTop: textStyles.metric.lineHeight },
+});

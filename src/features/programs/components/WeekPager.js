@@ -18,7 +18,7 @@ export function WeekPager({ program, week, onChange }) {
       />
       <Text align="center" aria-live="polite" isFlexible>
         {formatWeekLabel(program, week)}
-        {isBeforeDeload && ' · deload next week'}
+        {isBeforeDeload && ' · deload\u00a0next\u00a0week'}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
-import { buildDaySession, buildProgram } from '../../../../test/programFactories';
+import {
+  buildDaySession,
+  buildProgram,
+  buildProgramDay,
+  buildProgramItem,
+} from '../../../../test/programFactories';
 import { readExerciseCatalog } from '../../../../test/readExerciseCatalog';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { routes } from '../routes';
 import { ProgramDetailScreen } from './ProgramDetailScreen';
 
-const localValues = { exerciseCatalog: { items: readExerciseCatalog(['back-squat']) } };
+const localValues = {
+  exerciseCatalog: { items: readExerciseCatalog(['back-squat', 'bench-press']) },
+};
 
 /** Renders the first of `programs`, whose first day is done. */
 function renderProgram(programs = [buildProgram()]) {
@@ -22,6 +29,14 @@ test('names the coach who assigned the program', async () => {
   await renderProgram([buildProgram({ source: 'coach', assignedByName: 'Jordan Reyes' })]);
 
   expect(await screen.findByText('From Jordan Reyes')).toBeOnTheScreen();
+});
+
+test('describes a full-body day by a muscle from each of its first lifts', async () => {
+  const items = [buildProgramItem(), buildProgramItem({ exerciseId: 'bench-press' })];
+
+  await renderProgram([buildProgram({ weeks: 1, days: [buildProgramDay(1, 1, { items })] })]);
+
+  expect(await screen.findByText('Quads, chest')).toBeOnTheScreen();
 });
 
 test('Undo after activating restores the previously active program', async () => {
