@@ -7,8 +7,11 @@ import { useRequestCode } from '../hooks/useRequestCode';
 import { codeFormSchema } from '../utils/schemas';
 import { CodeField } from './credentialFields';
 
-/** Verifies the signed-in user's address. `onVerified` may return a promise that rejects. */
-export function VerifyEmailSheet({ onVerified, onClose }) {
+/**
+ * Verifies the signed-in user's address. `reason` is a sentence on why another action needs it.
+ * `onVerified` may return a promise that rejects.
+ */
+export function VerifyEmailSheet({ reason, onVerified, onClose }) {
   const api = useApi();
   const { email } = useAccount();
   const refreshAccount = useRefreshAccount();
@@ -26,6 +29,7 @@ export function VerifyEmailSheet({ onVerified, onClose }) {
 
   return (
     <Sheet title="Verify your e-mail" hasUnsavedInput={requestCode.isSuccess} onClose={onClose}>
+      {Boolean(reason) && <Text>{reason}</Text>}
       <Text>
         {requestCode.isSuccess ? `We sent a code to ${email}.` : `We'll send a code to ${email}.`}
       </Text>

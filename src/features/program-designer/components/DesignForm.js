@@ -5,6 +5,7 @@ import {
   Button,
   DetailHeader,
   FormField,
+  Notice,
   OfflineNotice,
   OptionList,
   Screen,
@@ -33,14 +34,18 @@ function ChoiceSection({ control, name, label, options, selector: Selector = Seg
   );
 }
 
-export function DesignForm({ control, onSubmit }) {
+export function DesignForm({ control, isForClient, onSubmit }) {
   return (
     <Screen
       header={<DetailHeader title="Design a program" />}
       footer={<Button label="Design program" icon={Sparkles} onPress={onSubmit} />}
     >
       <OfflineNotice message="You're offline. Designing a program needs a connection." />
-      <IntakeClearanceNotice />
+      {isForClient ? (
+        <Notice message="These choices start from your own profile. Change them to suit your client." />
+      ) : (
+        <IntakeClearanceNotice />
+      )}
       <ChoiceSection
         control={control}
         name="goal"

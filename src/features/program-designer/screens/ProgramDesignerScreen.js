@@ -10,13 +10,14 @@ import { createDefaultRequest, designRequestSchema } from '../utils/designReques
 
 /** With `params.isForClient`, the program is saved without becoming the user's active one. */
 export function ProgramDesignerScreen({ route }) {
+  const isForClient = route.params?.isForClient;
   const profile = useProfile();
   const { control, handleSubmit, formState } = useSchemaForm(
     designRequestSchema,
     createDefaultRequest(profile),
   );
   const { design, pendingRequest, error, ...actions } = useProgramDesign();
-  const [shouldActivate, setShouldActivate] = useState(!route.params?.isForClient);
+  const [shouldActivate, setShouldActivate] = useState(!isForClient);
   const hasTypedText = Boolean(formState.dirtyFields.preferenceText);
   const hasOpenRequest = Boolean(pendingRequest || error);
 
@@ -43,7 +44,11 @@ export function ProgramDesignerScreen({ route }) {
           onCancel={actions.cancelRequest}
         />
       ) : (
-        <DesignForm control={control} onSubmit={handleSubmit(actions.requestDesign)} />
+        <DesignForm
+          control={control}
+          isForClient={isForClient}
+          onSubmit={handleSubmit(actions.requestDesign)}
+        />
       )}
       <DiscardGuard hasUnsavedInput={hasTypedText || design !== null} />
     </>

@@ -53,6 +53,12 @@ test('shows an error at preferences that are too long', async () => {
   expect(await screen.findByText('Use at most 500 characters')).toBeOnTheScreen();
 });
 
+test("tells a coach that a client's design starts from the coach's profile", async () => {
+  await renderDesigner({ params: { isForClient: true } });
+
+  expect(await screen.findByText(/start from your own profile/)).toBeOnTheScreen();
+});
+
 test("saves a client's program without activating it, and goes back", async () => {
   const { handleSave } = await renderDesigner({ params: { isForClient: true } });
   await pressButton('Design program');

@@ -20,8 +20,8 @@ function NewProgramEditor({ isForClient }) {
     <ProgramEditor onSave={saveNewProgram}>
       <ListCard>
         <SwitchRow
-          title="Start it now"
-          subtitle={shouldActivate ? activationText : 'Keeps it in All programs for later'}
+          title="Make it my active program"
+          subtitle={shouldActivate ? activationText : 'Off: it waits in All programs'}
           isOn={shouldActivate}
           onChange={setShouldActivate}
         />

@@ -38,7 +38,7 @@ export function CoachingSection() {
           icon={MessageCircle}
           iconColor={colors.blue}
           title="Your coach"
-          subtitle="Open your inbox or enter an invite code"
+          subtitle="Your inbox, or an invite code"
           onPress={() => navigation.navigate('CoachInbox')}
         />
         <SwitchRow
@@ -54,6 +54,7 @@ export function CoachingSection() {
       <ErrorNotice error={roleChange.error} />
       {isVerifying && (
         <VerifyEmailSheet
+          reason="Clients see your address when you invite them, so coaching needs a verified one."
           onVerified={() => setIsCoach(true)}
           onClose={() => setIsVerifying(false)}
         />
