@@ -171,3 +171,13 @@ test("when the client ends the link, the coach's phone drops their data", async 
   await expect(coachPhone.getText('This coaching has ended')).toBeVisible();
   await expect.poll(() => readStoredText(coachPhone)).not.toContain('Sandbag Sunday');
 });
+
+test('a client without unread messages opens the inbox from the Train tab', async ({ phone }) => {
+  const { client } = await createLinkedAccounts();
+  await phone.launchApp(client);
+
+  await phone.openTab('Train');
+  await phone.press(/^Message your coach/);
+
+  await expect(phone.getField('Message')).toBeVisible();
+});

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Layers from 'lucide-react-native/icons/layers';
-
 import { ListCard, ListRow, Skeleton } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
+import { CoachInboxLink } from '../../coaching';
 import { NoProgramState, ProgramWeeks, useActiveProgramProgress } from '../../programs';
 import { StartWorkoutButton } from '../../workout';
 
@@ -28,6 +28,7 @@ export function ProgramSection() {
         color={colors.textPrimary}
         isCompact
       />
+      <CoachInboxLink />
       <ListCard>
         {progress && (
           <ListRow
