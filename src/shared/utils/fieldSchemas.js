@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { formatNumber, parseDecimal } from './numbers';
-import { convertLimit, fromMetric, toMetric } from './units';
+import { convertLimit, toDisplayValue, toMetric } from './units';
 
 /**
  * Parses typed `text` in `unit` against `limit`, which is in stored units.
@@ -34,7 +34,7 @@ export function createNumberSchema(limit, { unit, isOptional = false } = {}) {
 
 /** Returns the field text for a stored number; the inverse of `createNumberSchema`. */
 export function toFieldText(storedValue, unit) {
-  return typeof storedValue === 'number' ? String(fromMetric(storedValue, unit)) : '';
+  return typeof storedValue === 'number' ? String(toDisplayValue(storedValue, unit)) : '';
 }
 
 /** Trims `text` and drops what PostgreSQL cannot store: NUL and unpaired surrogates. */

@@ -1,5 +1,5 @@
 import { addDays } from '../../../shared/utils/days';
-import { fromMetric } from '../../../shared/utils/units';
+import { toDisplayValue } from '../../../shared/utils/units';
 import { useRecordQuery } from '../../../storage';
 import { addTrend, calculateWeeklyRate, downsamplePoints, listReadings } from '../utils/trend';
 
@@ -16,7 +16,7 @@ export function useMeasurementHistory({ field, unit, lastDay, dayCount }) {
     });
     const readings = listReadings(entries, field).map(({ day, value }) => ({
       day,
-      value: fromMetric(value, unit),
+      value: toDisplayValue(value, unit),
     }));
     const points = addTrend(readings).filter(({ day }) => day >= firstDay);
     if (points.length === 0) return null;

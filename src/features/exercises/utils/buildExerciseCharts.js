@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import { roundTo } from '../../../shared/utils/numbers';
-import { fromMetric } from '../../../shared/utils/units';
+import { toDisplayValue } from '../../../shared/utils/units';
 import {
   canEstimateOneRepMax,
   estimateOneRepMax,
@@ -48,7 +48,7 @@ function buildPoints(setsByDay, { unit, getValue, selectBest = max, fractionDigi
     const value = selectBest(sets.map(getValue));
     return value === undefined
       ? []
-      : { day, value: roundTo(fromMetric(value, unit), fractionDigitCount) };
+      : { day, value: roundTo(toDisplayValue(value, unit), fractionDigitCount) };
   });
 }
 

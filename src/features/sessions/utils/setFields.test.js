@@ -31,7 +31,7 @@ test('ignores a weight that was typed in the other unit', () => {
 });
 
 test('keeps the stored weight when its text in pounds is unchanged', () => {
-  expect(applyDraft({ weight_lb: '220.46' }, { unit: 'lb' }).values.weightKg).toBe(100);
+  expect(applyDraft({ weight_lb: '220.5' }, { unit: 'lb' }).values.weightKg).toBe(100);
 });
 
 test.each([
