@@ -12,7 +12,7 @@ export { useProgramActions } from './hooks/useProgramActions';
 export { useActiveProgramProgress, useProgramProgress } from './hooks/usePrograms';
 export { useWeekSessions } from './hooks/useWeekSessions';
 export { estimateDurationMinutes } from './utils/estimateDurationMinutes';
-export { formatSchedule, formatWeekLabel } from './utils/formatting';
+export { formatRepsTarget, formatSchedule, formatWeekLabel } from './utils/formatting';
 export { listWeekDays } from './utils/programDays';
 export { calculateProgramProgress, getTrainingState } from './utils/programProgress';
 export { swapDayExercise } from './utils/swapDayExercise';

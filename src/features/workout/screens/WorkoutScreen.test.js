@@ -21,6 +21,7 @@ import { routes } from '../routes';
 jest.mock('../hooks/useClock', () => ({ useClock: Date.now, useRemainingSec: () => 0 }));
 
 const SQUAT_ITEM = { exerciseId: 'back-squat', sets: 3, repsTarget: '4-6', rpeTarget: 8 };
+const RUN_ITEM = { exerciseId: 'running', repsTarget: '2000m', rpeTarget: null };
 const HISTORY = { sessions: [buildSession()], setEntries: [buildSet({ reps: 6 })] };
 
 async function pressWhenEnabled(name) {
@@ -61,6 +62,12 @@ test("prefills the card beside the target and last time's set", async () => {
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('102.5');
   expect(screen.getByText('Target 4–6 @ 8 · Last 100 kg × 6')).toBeOnTheScreen();
+});
+
+test("shows a distance target in the user's unit", async () => {
+  await startWorkout({ item: RUN_ITEM, profile: { units: 'imperial' } });
+
+  expect(screen.getByText('Target 1.24 mi')).toBeOnTheScreen();
 });
 
 test('stores no RPE that the user did not choose', async () => {

@@ -1,4 +1,5 @@
 import { DEFAULT_REST_SEC, isCountedInReps } from '../../../shared/utils/exerciseRules';
+import { formatRepsTarget } from '../../programs';
 import {
   calculateSetVolumeKg,
   EMPTY_EXERCISE_SUMMARY,
@@ -13,11 +14,11 @@ import { prefillSets } from './prefillSets';
 import { findItemOfSet, isCompleted } from './selectors';
 
 /** A swap can leave a target, such as reps, that the new exercise does not track. */
-function resolveTarget({ repsTarget }, fields) {
+function resolveTarget({ repsTarget }, fields, units) {
   const target = parseRepsTarget(repsTarget);
   const isApplicable = !target || fields.some(({ name }) => name === target.field);
   return isApplicable
-    ? { target, targetText: repsTarget?.replace('-', '–') ?? null }
+    ? { target, targetText: repsTarget && formatRepsTarget(repsTarget, units) }
     : { target: null, targetText: null };
 }
 
@@ -34,7 +35,7 @@ export function resolveItem(item, loadFactor, context) {
   const plates = context.platesByUnit?.[units.weightUnit];
   const loading = getLoading(exercise, units.weightUnit, { setting, plates });
   const fields = listSetFields(exercise, units, loading);
-  const { target, targetText } = resolveTarget(item, fields);
+  const { target, targetText } = resolveTarget(item, fields, units);
   const { rpeTarget } = item;
   const completedSets = item.sets
     .filter(isCompleted)
