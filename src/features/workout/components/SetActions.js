@@ -6,7 +6,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { Chip, Row } from '../../../shared/components';
+import { Chip, Row, showToast } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { toSetDraft } from '../../sessions';
 import { useTier } from '../../subscription';
@@ -35,7 +35,9 @@ export function SetActions({ resolvedSet }) {
 
   function startTimedSet() {
     Keyboard.dismiss();
-    applyTransition(startCountdown, buildCompletion(resolvedSet), Date.now());
+    if (values.durationSec)
+      applyTransition(startCountdown, buildCompletion(resolvedSet), Date.now());
+    else showToast({ message: 'Enter a time to count down from', isError: true });
   }
 
   function undoSet() {
@@ -54,7 +56,7 @@ export function SetActions({ resolvedSet }) {
       fields.some(({ isClock }) => isClock) && {
         label: 'Start timer',
         icon: Timer,
-        isDisabled: !isValid || !values.durationSec,
+        isDisabled: !isValid,
         onPress: startTimedSet,
       },
     { label: 'Add set', icon: Plus, onPress: () => applyTransition(addSet, item.id, randomUUID()) },

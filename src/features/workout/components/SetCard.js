@@ -113,7 +113,7 @@ export function SetCard({ resolvedSet, accent, hasRestEnded, isCompact, onOpenSh
           targetRpe={set.type === 'working' ? item.rpeTarget : null}
           onChange={(changes) => applyTransition(changeDraft, set.id, changes)}
         />
-        {loadCaption && (
+        {loadCaption && !isCompact && (
           <Text variant="caption" align="center">
             {loadCaption}
           </Text>
@@ -156,7 +156,7 @@ const styles = StyleSheet.create({
   },
   compactCard: { gap: 0, paddingTop: 0, marginBottom: -spacing.xs },
   restEnded: { borderColor: colors.green },
-  toolbar: { zIndex: 1, marginBottom: -spacing.lg + 2, marginHorizontal: -spacing.xs },
+  toolbar: { zIndex: 1, marginBottom: -spacing.md + 2, marginHorizontal: -spacing.xs },
   position: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

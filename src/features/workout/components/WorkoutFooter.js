@@ -56,7 +56,8 @@ export function WorkoutFooter({ context, onOpenSheet, onFinish }) {
   const actionName = getPrimaryAction(workout);
   const isGuarded = useDoubleTapGuard(`${actionName}/${getLastSetTimeMs(workout)}`);
   const { isCompact } = useWorkoutLayout();
-  const shouldShowProgress = workout.items.length > 0 && (!isCompact || workout.timer !== null);
+  const shouldShowProgress =
+    getProgress(workout).totalCount > 0 && (!isCompact || workout.timer !== null);
 
   function submitSet(transition) {
     Keyboard.dismiss();

@@ -9,7 +9,7 @@ import {
 } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
 import { formatCount } from '../../../shared/utils/numbers';
-import { useExercises } from '../../exercises';
+import { MuscleSetsCard, useExercises } from '../../exercises';
 import { DeletedSessionState, getExercise, groupSetsByExercise, useSession } from '../../sessions';
 import { StartWorkoutButton } from '../components/StartWorkoutButton';
 import { buildRepeatPlan, countPlannedSets } from '../utils/plans';
@@ -34,6 +34,11 @@ export function RepeatSessionScreen({ route }) {
   }
 
   const plan = buildRepeatPlan(detail.session, groupSetsByExercise(detail.sets));
+  const exerciseSets = plan.items.map((item) => ({
+    exercise: getExercise(exercisesById, item.exerciseId),
+    setCount: countPlannedSets(item),
+  }));
+
   return (
     <Screen
       header={header}
@@ -52,6 +57,7 @@ export function RepeatSessionScreen({ route }) {
           />
         ))}
       </ListCard>
+      <MuscleSetsCard items={exerciseSets} />
     </Screen>
   );
 }

@@ -70,6 +70,14 @@ test("shows a distance target in the user's unit", async () => {
   expect(screen.getByText('Target 1.24 mi')).toBeOnTheScreen();
 });
 
+test('Start timer asks for a time when the set has none', async () => {
+  await startWorkout({ item: RUN_ITEM });
+
+  await pressButton('Start timer');
+
+  expect(screen.getByText('Enter a time to count down from')).toBeOnTheScreen();
+});
+
 test('stores no RPE that the user did not choose', async () => {
   const { readRecords } = await startWorkout();
 
