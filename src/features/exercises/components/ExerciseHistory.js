@@ -1,30 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Badge, Button, Card, Row, Stack, Text } from '../../../shared/components';
+import { Button, Card, Row, Stack, Text } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks/useToday';
-import { colors } from '../../../shared/theme';
 import { formatRelativeDay } from '../../../shared/utils/days';
-import { formatFormCheck, formatSet, SET_TYPE_OPTIONS } from '../../sessions';
+import { getSetMarker, SetRow } from '../../sessions';
 
 const PAGE_SIZE = 10;
-
-function SetLine({ set, exercise, units }) {
-  const typeOption = SET_TYPE_OPTIONS.find(({ value }) => value === set.type);
-  const formCheckText = formatFormCheck(set);
-  return (
-    <Stack gap="none">
-      <Row gap="sm" canWrap>
-        <Text variant="numberSmall">{formatSet(set, exercise, units)}</Text>
-        {set.type !== 'working' && <Badge label={typeOption.label} />}
-      </Row>
-      {formCheckText && (
-        <Text variant="metric" color={colors.violet}>
-          {formCheckText}
-        </Text>
-      )}
-    </Stack>
-  );
-}
 
 export function ExerciseHistory({ exercise, history, units }) {
   const navigation = useNavigation();
@@ -44,16 +25,22 @@ export function ExerciseHistory({ exercise, history, units }) {
             </Text>
             <Text variant="metric">{formatRelativeDay(date, today)}</Text>
           </Row>
-          <Stack gap="xs">
+          <Stack gap="none">
             {sets.map((set) => (
-              <SetLine key={set.id} set={set} exercise={exercise} units={units} />
+              <SetRow
+                key={set.id}
+                set={set}
+                marker={getSetMarker(set, sets)}
+                exercise={exercise}
+                units={units}
+              />
             ))}
           </Stack>
         </Card>
       ))}
       {history.length > visibleCount && (
         <Button
-          label="Show earlier sessions"
+          label="Show earlier workouts"
           variant="outline"
           isCompact
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}

@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq';
 import { useWindowDimensions } from 'react-native';
 import { Card, ProgressBar, Row, Stack, Text } from '../../../shared/components';
 import { colors } from '../../../shared/theme';
@@ -8,6 +7,7 @@ import { MUSCLE_LABELS } from '../utils/labels';
 import { MuscleMap } from './MuscleMap';
 
 const MAP_WIDTH_FRACTION = 0.42;
+const MAIN_MUSCLE_SET_FRACTION = 0.5;
 
 /** The muscle map beside the sets of the most trained muscles. `items`: `{ exercise, setCount }`. */
 export function MuscleSetsCard({ items, color = colors.red, maxMuscleCount = 5 }) {
@@ -15,11 +15,16 @@ export function MuscleSetsCard({ items, color = colors.red, maxMuscleCount = 5 }
   const muscleSets = countSetsByMuscle(items);
   if (muscleSets.length === 0) return null;
 
+  const maxSetCount = muscleSets[0].setCount;
+  const mainMuscleSets = muscleSets.filter(
+    ({ setCount }) => setCount > maxSetCount * MAIN_MUSCLE_SET_FRACTION,
+  );
+
   return (
     <Card>
       <Row>
         <MuscleMap
-          primaryMuscles={uniq(items.flatMap(({ exercise }) => exercise?.primaryMuscles ?? []))}
+          primaryMuscles={mainMuscleSets.map(({ muscle }) => muscle)}
           secondaryMuscles={muscleSets.map(({ muscle }) => muscle)}
           color={color}
           height={width * MAP_WIDTH_FRACTION}
@@ -35,7 +40,7 @@ export function MuscleSetsCard({ items, color = colors.red, maxMuscleCount = 5 }
               </Row>
               <ProgressBar
                 label={`${MUSCLE_LABELS[muscle]} sets`}
-                progress={setCount / muscleSets[0].setCount}
+                progress={setCount / maxSetCount}
                 color={color}
               />
             </Stack>

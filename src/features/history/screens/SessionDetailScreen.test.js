@@ -34,6 +34,12 @@ test('an edited set recalculates the stored volume and sets editedAt', async () 
   ]);
 });
 
+test('says that a dumbbell weight is for one dumbbell', async () => {
+  await renderSession({ setEntries: [buildSet({ exerciseId: 'dumbbell-curl' })] });
+
+  expect(await screen.findByText('Weight per dumbbell')).toBeOnTheScreen();
+});
+
 test('offers no edit before the catalog is downloaded', async () => {
   await renderSession({}, null);
 

@@ -14,9 +14,15 @@ function ExerciseCard({ exercise, sets, units, records, onSelectExercise, onSele
       <Row gap="sm">
         <Title
           style={styles.title}
-          {...(onSelectExercise && { onPress: () => onSelectExercise(exercise) })}
+          {...(onSelectExercise && {
+            label: exercise.name,
+            onPress: () => onSelectExercise(exercise),
+          })}
         >
           <Text variant="subheading">{exercise.name}</Text>
+          {exercise.loadType === 'per_dumbbell' && (
+            <Text variant="caption">Weight per dumbbell</Text>
+          )}
         </Title>
         {typeof sets[0].supersetGroup === 'number' && (
           <Badge label="Superset" color={colors.teal} />
@@ -69,6 +75,11 @@ export function SessionExerciseList({ sets, exercisesById, units, settingsById =
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
-  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  title: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   addButton: { marginRight: -spacing.md },
 });

@@ -17,7 +17,7 @@ export function ProgramDayActions({ progress: { program, statusByDayId, sessions
     return (
       <>
         <Button
-          label="View session"
+          label="View workout"
           onPress={() =>
             navigation.navigate('SessionDetail', { sessionId: session.id, date: session.date })
           }
