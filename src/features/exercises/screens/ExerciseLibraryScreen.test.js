@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { readExerciseCatalog } from '../../../../test/readExerciseCatalog';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { buildSession, buildSet } from '../../../../test/trainingFactories';
 import { BackgroundTasks } from '../BackgroundTasks';
 import { routes } from '../routes';
 import { ExerciseLibraryScreen } from './ExerciseLibraryScreen';
@@ -89,4 +90,25 @@ test('a removed custom exercise is archived rather than deleted', async () => {
 
   await screen.findByText('Removed');
   expect(await readRecords('customExercises')).toMatchObject([{ isArchived: true }]);
+});
+
+test("a chart's range limits the change that it shows", async () => {
+  const lifts = [
+    { date: '2025-01-06', weightKg: 60 },
+    { date: '2025-12-01', weightKg: 95 },
+    { date: '2026-01-05', weightKg: 100 },
+  ];
+  const records = {
+    sessions: lifts.map(({ date }) => buildSession({ id: date, date })),
+    setEntries: lifts.map((lift) => buildSet({ sessionId: lift.date, ...lift })),
+  };
+  await renderLibrary({ records });
+  await fillField('Search exercises', 'back squat');
+  await screen.findByText('Best matches');
+  await pressButton('Back Squat');
+  await pressButton('Records', 'radio');
+
+  await userEvent.press(within(await screen.findByLabelText('Top weight range')).getByText('3M'));
+
+  expect(screen.getByText('+5 kg')).toBeOnTheScreen();
 });

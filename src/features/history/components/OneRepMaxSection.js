@@ -16,16 +16,11 @@ import { colors, spacing } from '../../../shared/theme';
 import { addDays } from '../../../shared/utils/days';
 import { formatNumber, formatSignedNumber } from '../../../shared/utils/numbers';
 import { fromMetric } from '../../../shared/utils/units';
+import { LIFT_RANGE_OPTIONS } from '../../exercises';
 import { useUnits } from '../../profile';
 import { getExerciseUnits, useCompletedSessions, useExerciseSetting } from '../../sessions';
 import { listLiftTrends } from '../utils/progress';
 
-const RANGE_OPTIONS = [
-  { value: 91, label: '3M' },
-  { value: 182, label: '6M' },
-  { value: 365, label: '1Y' },
-  { value: null, label: 'All' },
-];
 const MAX_DOTTED_POINT_COUNT = 30;
 
 function LiftChart({ trend: { exercise, estimates } }) {
@@ -69,7 +64,7 @@ function LiftChart({ trend: { exercise, estimates } }) {
 }
 
 export function OneRepMaxSection({ exercisesById, today }) {
-  const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
+  const [dayCount, setDayCount] = useState(LIFT_RANGE_OPTIONS[0].value);
   const [exerciseId, setExerciseId] = useState(null);
   const { data: history } = useCompletedSessions(
     dayCount ? { from: addDays(today, -dayCount) } : {},
@@ -113,7 +108,7 @@ export function OneRepMaxSection({ exercisesById, today }) {
         )}
         <SegmentedControl
           label="Range"
-          options={RANGE_OPTIONS}
+          options={LIFT_RANGE_OPTIONS}
           value={dayCount}
           onChange={setDayCount}
         />
