@@ -149,3 +149,13 @@ test("labels the week chart's line with the target", async () => {
 
   expect(await screen.findByText('2,134')).toBeOnTheScreen();
 });
+
+test('shows no macros for a quick add of calories alone', async () => {
+  const meal = buildMeal({ date: today, grams: null, proteinG: 0, carbsG: 0, fatG: 0 });
+
+  await renderFoodTab({ records: { meals: [meal] } });
+
+  expect(await screen.findByRole('button', { name: 'Rice, 260 kcal' })).not.toHaveTextContent(
+    /P\s0/,
+  );
+});

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.row,
   },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, letterSpacing: -0.4 },
 });

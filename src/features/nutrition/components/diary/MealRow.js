@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Badge, Row, Stack, Text, Touchable } from '../../../../shared/components';
-import { colors, spacing } from '../../../../shared/theme';
+import { colors, sizes, spacing } from '../../../../shared/theme';
 import { formatNumber } from '../../../../shared/utils/numbers';
-import { formatMealDetails } from '../../utils/nutrients';
+import { formatMealDetails, MACRO_FIELDS } from '../../utils/nutrients';
 
 export function MealRow({ meal, onPress }) {
   const kcalText = formatNumber(meal.kcal);
+  const hasDetails = Boolean(meal.grams) || MACRO_FIELDS.some((field) => meal[field] > 0);
   return (
     <Touchable
       label={`${meal.name}, ${meal.aiEstimated ? 'about ' : ''}${kcalText} kcal`}
@@ -19,7 +20,7 @@ export function MealRow({ meal, onPress }) {
           </Text>
           {meal.aiEstimated && <Badge label="Estimate" color={colors.amber} />}
         </Row>
-        <Text variant="metric">{formatMealDetails(meal)}</Text>
+        {hasDetails && <Text variant="metric">{formatMealDetails(meal)}</Text>}
       </Stack>
       <Text variant="numberSmall">{kcalText}</Text>
     </Touchable>
@@ -27,6 +28,12 @@ export function MealRow({ meal, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
-  title: { columnGap: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 10,
+  },
+  title: { columnGap: spacing.sm, rowGap: spacing.xs },
 });

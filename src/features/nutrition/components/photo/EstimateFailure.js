@@ -34,6 +34,7 @@ export function EstimateFailure({ photo }) {
   const navigation = useNavigation();
   const { updatePhoto, removePhoto } = usePendingPhotos();
   const { title, message, isTemporary } = FAILURES_BY_CODE[photo.errorCode] ?? DEFAULT_FAILURE;
+  const shouldRetake = photo.errorCode === 'no_food';
 
   function retakePhoto() {
     navigation.replace('PhotoCapture', { destination: { date: photo.date, slot: photo.slot } });
@@ -42,8 +43,8 @@ export function EstimateFailure({ photo }) {
 
   const footer = (
     <>
-      {photo.errorCode === 'no_food' ? (
-        <Button label="Take another" variant="outline" onPress={retakePhoto} />
+      {shouldRetake ? (
+        <Button label="Take another" onPress={retakePhoto} />
       ) : (
         <Button
           label="Retry"
@@ -51,7 +52,10 @@ export function EstimateFailure({ photo }) {
           onPress={() => updatePhoto(photo.id, { status: 'queued' })}
         />
       )}
-      <ManualEntryButton photo={photo} variant={isTemporary ? 'outline' : 'filled'} />
+      <ManualEntryButton
+        photo={photo}
+        variant={isTemporary || shouldRetake ? 'outline' : 'filled'}
+      />
     </>
   );
 

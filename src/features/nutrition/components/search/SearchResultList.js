@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, Row, SectionHeader } from '../../../../shared/components';
 import { colors, spacing } from '../../../../shared/theme';
 import { formatNumber } from '../../../../shared/utils/numbers';
@@ -46,8 +46,14 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderItem({ item: { key, title, result } }) {
-    if (!result) return <SectionHeader title={title} />;
+  function renderItem({ item: { key, title, result }, index }) {
+    if (!result) {
+      return (
+        <View style={index > 0 && styles.laterSection}>
+          <SectionHeader title={title} />
+        </View>
+      );
+    }
     // The key cancels a press when arriving results recycle its cell for another food.
     return (
       <SearchResultRow
@@ -78,6 +84,7 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
+  laterSection: { paddingTop: spacing.md },
   row: { borderBottomWidth: 1, borderBottomColor: colors.border },
   details: { flex: 1 },
 });
