@@ -1,15 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
   DetailHeader,
-  Divider,
   EmptyState,
+  ListCard,
   ListRow,
+  Row,
   Screen,
   Skeleton,
+  Stack,
+  Text,
 } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks/useToday';
 import { colors, spacing } from '../../../shared/theme';
@@ -29,14 +33,25 @@ function BodyEntryList({ onSelect }) {
     const formatField = (field) => formatQuantity(entry[field], getMeasurementUnit(field, units));
     const otherFields = listMeasuredFields(entry).filter((field) => field !== 'weightKg');
     return (
-      <ListRow
-        title={formatRelativeDay(entry.date, today)}
-        subtitle={otherFields
-          .map((field) => `${MEASUREMENTS[field].label} ${formatField(field)}`)
-          .join(' · ')}
-        value={entry.weightKg === null ? undefined : formatField('weightKg')}
-        onPress={() => onSelect(entry)}
-      />
+      <ListCard onPress={() => onSelect(entry)} style={styles.entry}>
+        <ListRow
+          title={formatRelativeDay(entry.date, today)}
+          value={entry.weightKg === null ? undefined : formatField('weightKg')}
+          accessory={<ChevronRight size={20} color={colors.textTertiary} />}
+        />
+        {otherFields.length > 0 && (
+          <Row canWrap style={styles.readings}>
+            {otherFields.map((field) => (
+              <Stack key={field} gap="none" style={styles.reading}>
+                <Text variant="caption">{MEASUREMENTS[field].label}</Text>
+                <Text variant="metric" color={colors.textPrimary}>
+                  {formatField(field)}
+                </Text>
+              </Stack>
+            ))}
+          </Row>
+        )}
+      </ListCard>
     );
   }
 
@@ -58,7 +73,6 @@ function BodyEntryList({ onSelect }) {
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={renderEntry}
-      ItemSeparatorComponent={Divider}
       onEndReached={loadMore}
       contentContainerStyle={styles.list}
     />
@@ -77,4 +91,9 @@ export function BodyEntriesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  entry: { marginBottom: spacing.sm },
+  readings: { paddingVertical: spacing.md },
+  reading: { minWidth: 68 },
+});
