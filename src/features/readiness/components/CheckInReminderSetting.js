@@ -8,7 +8,7 @@ export function CheckInReminderSetting() {
   return (
     <ReminderSetting
       title="Check-in reminder"
-      subtitle="Skipped once you have checked in"
+      subtitle="Skipped once checked in"
       isOn={time !== null}
       onChange={(isOn) => setTime(isOn ? DEFAULT_TIME : null)}
     >

@@ -3,10 +3,10 @@ import { colors } from '../../../shared/theme';
 import { formatCount, formatSignedNumber } from '../../../shared/utils/numbers';
 import { MIN_COMPARED_SESSION_COUNT } from '../utils/readinessHistory';
 
-function PerformanceFigure({ label, color, sessionCount, volumeChangePct }) {
+function PerformanceFigure({ label, sessionCount, volumeChangePct }) {
   return (
     <Stack gap="none" isFlexible accessible>
-      <Text variant="number" color={color}>
+      <Text variant="number" color={volumeChangePct < 0 ? colors.amber : colors.green}>
         {formatSignedNumber(volumeChangePct, 1)}%
       </Text>
       <Text variant="bodyStrong">{label}</Text>
@@ -22,8 +22,8 @@ export function PerformanceCard({ comparison }) {
       {comparison ? (
         <>
           <Row align="flex-start">
-            <PerformanceFigure label="Higher days" color={colors.green} {...comparison.higher} />
-            <PerformanceFigure label="Lower days" color={colors.amber} {...comparison.lower} />
+            <PerformanceFigure label="Higher days" {...comparison.higher} />
+            <PerformanceFigure label="Lower days" {...comparison.lower} />
           </Row>
           <Text variant="caption">
             Weight lifted against your average for the same workout, over the last 90 days. Lighter

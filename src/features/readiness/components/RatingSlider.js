@@ -79,7 +79,7 @@ export function RatingSlider({ field, rating, onChange }) {
               onPress={() => selectStep(step)}
               style={styles.step}
             >
-              {step !== rating && (
+              {step > 1 && step !== rating && (
                 <View style={[styles.tick, step < rating && styles.passedTick]} />
               )}
             </Touchable>

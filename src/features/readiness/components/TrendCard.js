@@ -56,6 +56,7 @@ export function TrendCard({ checkIns, sessions, usualRange, today }) {
           options={RANGE_OPTIONS}
           value={dayCount}
           onChange={setDayCount}
+          style={styles.range}
         />
       </Row>
       {points.some(({ value }) => value !== null) ? (
@@ -104,6 +105,7 @@ export function TrendCard({ checkIns, sessions, usualRange, today }) {
 }
 
 const styles = StyleSheet.create({
+  range: { minWidth: 164 },
   emptyText: { paddingVertical: 78 },
   legendMarker: {
     width: 9,

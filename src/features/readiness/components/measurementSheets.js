@@ -48,8 +48,22 @@ export function SleepSheet({ sleepHours, ...props }) {
       {...props}
     >
       <Row align="flex-start">
-        <FormField control={control} name="hours" label="Hours" isNumeric style={styles.half} />
-        <FormField control={control} name="minutes" label="Minutes" isNumeric style={styles.half} />
+        <FormField
+          control={control}
+          name="hours"
+          label="Hours"
+          unit="h"
+          isNumeric
+          style={styles.half}
+        />
+        <FormField
+          control={control}
+          name="minutes"
+          label="Minutes"
+          unit="min"
+          isNumeric
+          style={styles.half}
+        />
       </Row>
     </MeasurementSheet>
   );
