@@ -32,7 +32,9 @@ export function AssessmentResultScreen({ navigation, route }) {
   const historyOptions = assessments.map((other) => ({
     value: other.id,
     label: questionnaire.describeResult(other.result).title,
-    description: `${formatTakenAt(other, today)} · Version ${other.version}`,
+    description:
+      formatTakenAt(other, today) +
+      (other.version === questionnaire.version ? '' : ' · Earlier questions'),
   }));
   const header = (
     <DetailHeader title={questionnaire.title}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
@@ -76,6 +77,7 @@ export function ClientProgramCard({ linkId }) {
           iconColor={colors.red}
           title="No active program"
           subtitle="Give them one of yours to get started."
+          style={styles.emptyRow}
         />
       )}
       <Button
@@ -87,3 +89,5 @@ export function ClientProgramCard({ linkId }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ emptyRow: { minHeight: 0, paddingVertical: 0 } });

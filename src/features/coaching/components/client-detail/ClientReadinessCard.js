@@ -44,7 +44,7 @@ function LatestReadiness({ checkIn, today }) {
           </Text>
         </Stack>
       </Row>
-      <Row gap="sm" canWrap>
+      <Row gap="xs" canWrap>
         {Object.entries(RATINGS).map(([field, rating]) => (
           <Stack key={field} gap="none" style={styles.rating}>
             <Text variant="caption">{rating.shortLabel ?? rating.label}</Text>
