@@ -9,14 +9,16 @@ test('program designer', async ({ phone }) => {
   await phone.press('Design a program');
   await captureScreen(phone, 'designer-form');
   await phone.fill('Preferences', 'No bench press');
-  await captureScreen(phone, 'designer-form-equipment');
+  await captureScreen(phone, 'designer-form-equipment', phone.getField('Preferences'));
   await phone.press('Design program');
   await phone.getControl('Save program').waitFor();
   await captureScreen(phone, 'designer-preview');
-  await phone.getText(/^Sets per muscle/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'designer-preview-muscles');
-  await phone.getText(/^This is not medical advice/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'designer-preview-reasoning');
+  await captureScreen(phone, 'designer-preview-muscles', phone.getText(/^Sets per muscle/));
+  await captureScreen(
+    phone,
+    'designer-preview-reasoning',
+    phone.getText(/^This is not medical advice/),
+  );
   await phone.press('Lower A, upcoming');
   await captureScreen(phone, 'designer-day');
 });

@@ -5,15 +5,19 @@ const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LAYOUT_DELAY_MS = 350;
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
-async function saveScreenshot(page, path) {
+async function saveScreenshot(page, path, subject) {
+  await subject?.scrollIntoViewIfNeeded();
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({ path });
 }
 
-/** Saves the current screen as `name` at both phone sizes, and checks it with axe. */
-export async function captureScreen({ page }, name) {
+/**
+ * Saves the current screen as `name` at both phone sizes, and checks it with axe. The optional
+ * locator `subject` is scrolled into view at each size.
+ */
+export async function captureScreen({ page }, name, subject) {
   const viewport = page.viewportSize();
-  await saveScreenshot(page, `screenshots/${name}.png`);
+  await saveScreenshot(page, `screenshots/${name}.png`, subject);
 
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const blockingViolations = violations.filter(({ impact }) => BLOCKING_IMPACTS.includes(impact));
@@ -25,6 +29,6 @@ export async function captureScreen({ page }, name) {
     .toEqual([]);
 
   await page.setViewportSize(SMALL_VIEWPORT);
-  await saveScreenshot(page, `screenshots/320/${name}.png`);
+  await saveScreenshot(page, `screenshots/320/${name}.png`, subject);
   await page.setViewportSize(viewport);
 }

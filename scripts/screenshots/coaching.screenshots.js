@@ -22,7 +22,7 @@ test('client list', async ({ phone }) => {
   await phone.press(/^emma/);
   await captureScreen(phone, 'clients-pending-invite');
   await phone.press('Close');
-  await captureScreen(phone, 'clients-end-of-list');
+  await captureScreen(phone, 'clients-end-of-list', phone.getControl(/^emma/));
   await phone.setAirplaneMode(true);
   await phone.fill('Search clients', 'zz');
   await captureScreen(phone, 'clients-offline-no-match');
@@ -32,8 +32,7 @@ test('client detail', async ({ phone }) => {
   await openCoachTab(phone, await createAccount({ persona: 'coach' }));
   await phone.press(/^Priya/);
   await captureWithText(phone, 'Run down', 'client-overview');
-  await phone.getControl('Edit remaining days').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'client-program');
+  await captureScreen(phone, 'client-program', phone.getControl('Edit remaining days'));
   await phone.press('Edit remaining days');
   await captureWithText(phone, 'Edit program', 'client-program-editor');
   await phone.press('Back');
@@ -131,7 +130,7 @@ test('coach inbox', async ({ phone }) => {
   await phone.press('4', 'radio');
   await phone.fill('Notes', 'Slept badly on Tuesday, otherwise a solid week.');
   await addCheckInPhoto(phone);
-  await captureScreen(phone, 'coach-check-in-filled');
+  await captureScreen(phone, 'coach-check-in-filled', phone.getControl('Remove photo'));
   await phone.setAirplaneMode(true);
   await phone.press('Send check-in');
   await phone.fill('Message', 'Will do!');

@@ -19,7 +19,11 @@ test('library and detail', async ({ phone }) => {
   await phone.press('Records', 'radio');
   await captureScreen(phone, 'exercise-detail-records');
   await phone.page.getByLabel(/^Range of motion chart/).click();
-  await captureScreen(phone, 'exercise-detail-range-of-motion');
+  await captureScreen(
+    phone,
+    'exercise-detail-range-of-motion',
+    phone.getControl('Range of motion range', 'radiogroup'),
+  );
 });
 
 test('custom exercise', async ({ phone }) => {

@@ -32,9 +32,9 @@ async function pickDrawnPhoto(phone) {
 
 test('food diary', async ({ phone }) => {
   await openFoodTab(phone, await createAccount({ persona: 'pro' }));
+  await phone.getText('Snacks').waitFor();
   await captureScreen(phone, 'food-day');
-  await phone.getControl('Chart', 'radiogroup').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'food-week');
+  await captureScreen(phone, 'food-week', phone.getControl('Chart', 'radiogroup'));
   await phone.press(/^Oat flakes,/);
   await captureScreen(phone, 'food-edit-meal');
   await phone.press('Copy');
@@ -46,8 +46,7 @@ test('food diary', async ({ phone }) => {
   await quickAddKcal(phone, '1400');
   await captureScreen(phone, 'food-over-target');
   await phone.openTab('Today');
-  await phone.getText('kcal over').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'food-today-card');
+  await captureScreen(phone, 'food-today-card', phone.getText('kcal over'));
 });
 
 test('food search', async ({ phone }) => {
@@ -75,6 +74,7 @@ test('food search', async ({ phone }) => {
 
 test('barcode', async ({ phone }) => {
   await openFoodTab(phone, await createAccount());
+  await phone.getText('Snacks').waitFor();
   await captureScreen(phone, 'food-empty');
   await phone.press('Barcode');
   await captureScreen(phone, 'barcode-scanning');
@@ -121,7 +121,7 @@ test('photo meal', async ({ phone }) => {
   await phone.getText('Will estimate when online').waitFor();
   await captureScreen(phone, 'photo-meal-offline');
   await phone.press('Done');
-  await captureScreen(phone, 'photo-meal-queued');
+  await captureScreen(phone, 'photo-meal-queued', phone.getText('Will estimate when online'));
   await phone.setDevSettings({ cameraPermission: 'denied' });
   await phone.press('Photo');
   await captureScreen(phone, 'photo-meal-denied');
@@ -142,11 +142,9 @@ test('nutrition targets', async ({ phone }) => {
   await captureScreen(phone, 'targets-offer');
   await phone.press(/^Recalculate/);
   await captureScreen(phone, 'targets-calculator');
-  await phone.getText(/^New targets apply/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'targets-steps');
+  await captureScreen(phone, 'targets-steps', phone.getText(/^New targets apply/));
   await phone.fill('Weight', '125');
-  await phone.getControl('Method', 'radiogroup').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'targets-safeguard');
+  await captureScreen(phone, 'targets-safeguard', phone.getControl('Method', 'radiogroup'));
   await phone.press('Manual', 'radio');
   await captureScreen(phone, 'targets-manual');
 });

@@ -37,7 +37,7 @@ test('import, from the file to its undo', async ({ phone }) => {
   await phone.getControl('Done').waitFor();
   await captureScreen(phone, 'import-done');
   await phone.press('Done');
-  await captureScreen(phone, 'import-history');
+  await captureScreen(phone, 'import-history', phone.getControl(/^Undo/));
   await phone.press(/^Undo/);
   await captureScreen(phone, 'import-undo');
 });

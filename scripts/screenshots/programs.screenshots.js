@@ -19,8 +19,7 @@ test('train with a program', async ({ phone }) => {
   await captureScreen(phone, 'program-day-next');
   await phone.press('Back');
   await phone.press('Upper Volume, done');
-  await phone.getText(/^Sets per muscle/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'program-day-done');
+  await captureScreen(phone, 'program-day-done', phone.getText(/^Sets per muscle/));
   await phone.press('Back');
   await phone.press(/^All programs/);
   await captureScreen(phone, 'programs-default');
@@ -63,7 +62,7 @@ test('train without a program', async ({ phone }) => {
   await captureScreen(phone, 'exercise-picker-selected');
   await phone.press('Add 1 exercise');
   await phone.press('Next week');
-  await captureScreen(phone, 'program-editor-repeated-week');
+  await captureScreen(phone, 'program-editor-repeated-week', phone.getControl('Change this week'));
 });
 
 for (const [state, program] of Object.entries(PROGRAMS_BY_TODAY_STATE)) {
@@ -72,7 +71,6 @@ for (const [state, program] of Object.entries(PROGRAMS_BY_TODAY_STATE)) {
     const { days } = await saveProgram(account, program);
     await completeDay(phone, account, days[0]);
     await phone.launchApp(account);
-    await phone.getControl('Start empty workout').scrollIntoViewIfNeeded();
-    await captureScreen(phone, `today-training-${state}`);
+    await captureScreen(phone, `today-training-${state}`, phone.getControl('Start empty workout'));
   });
 }

@@ -7,8 +7,7 @@ test('readiness with history', async ({ phone }) => {
   await captureScreen(phone, 'today-default');
   await phone.press(/^Readiness \d+/);
   await captureScreen(phone, 'readiness-default');
-  await phone.getText(/not a diagnosis/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'readiness-trend');
+  await captureScreen(phone, 'readiness-trend', phone.getText(/not a diagnosis/));
   await phone.press('Edit check-in');
   await phone.press('Soreness: Sore', 'radio');
   await captureScreen(phone, 'check-in-prefilled');
@@ -23,8 +22,7 @@ test('a first, low check-in without health access', async ({ phone }) => {
   await phone.press(/^Readiness \d+/);
   await captureScreen(phone, 'readiness-first');
   await phone.press('Edit check-in');
-  await phone.getControl('Allow access').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'check-in-denied');
+  await captureScreen(phone, 'check-in-denied', phone.getControl('Allow access'));
   await phone.press('Sleep: not set');
   await captureScreen(phone, 'check-in-sleep');
 });

@@ -19,9 +19,12 @@ test('assessments', async ({ phone }) => {
   await phone.press(/^Holistic life coaching/);
   await captureScreen(phone, 'assessment-result-hlc');
   await phone.getControl('Compare with', 'group').getByRole('checkbox').click();
-  await captureScreen(phone, 'assessment-result-compared');
-  await phone.getControl('All results', 'radiogroup').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'assessment-result-history');
+  await captureScreen(phone, 'assessment-result-compared', phone.getControl('Food', 'progressbar'));
+  await captureScreen(
+    phone,
+    'assessment-result-history',
+    phone.getControl('All results', 'radiogroup'),
+  );
   await phone.press('Take again');
   await answerQuestions(phone, [1, 2]);
   await phone.press('Back');
@@ -42,13 +45,12 @@ for (const { type, title, optionIndexes } of RESULT_CASES) {
 
 test('supplements with history', async ({ phone }) => {
   await phone.launchApp(await createAccount({ persona: 'pro' }));
-  await phone.getControl('Zinc, evening', 'checkbox').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'today-supplements');
+  await captureScreen(phone, 'today-supplements', phone.getControl('Zinc, evening', 'checkbox'));
   await openSupplements(phone);
   await captureScreen(phone, 'supplements-default');
   await phone.press('Reminders', 'switch');
   await phone.press('Evening later');
-  await captureScreen(phone, 'supplements-reminders');
+  await captureScreen(phone, 'supplements-reminders', phone.getControl('Evening later'));
   await phone.press('Edit Zinc');
   await captureScreen(phone, 'supplements-edit');
 });

@@ -134,8 +134,7 @@ test('history and progress', async ({ phone }) => {
   await phone.press('Back');
   await phone.press('Progress', 'radio');
   await captureScreen(phone, 'history-progress');
-  await phone.getControl('All', 'radio').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'history-progress-strength');
+  await captureScreen(phone, 'history-progress-strength', phone.getControl('All', 'radio'));
 });
 
 test('empty history and workout', async ({ phone }) => {
