@@ -34,4 +34,27 @@ test('sign-in and password reset', async ({ phone }) => {
   await captureScreen(phone, 'new-password-default');
   await phone.press('Not now');
   await captureScreen(phone, 'first-sync-error');
+  await phone.page.route('**/sync/changes*', () => {});
+  await phone.restartApp();
+  await captureScreen(phone, 'first-sync-loading', phone.getText('Setting up this phone'));
+});
+
+test('onboarding in pounds with missing answers', async ({ phone }) => {
+  const account = await createAccount({ persona: null });
+  await phone.launchApp();
+  await signInWithPassword(phone, account);
+  await phone.fill('Name', 'Dana');
+  await phone.press('Continue');
+  await phone.press(/^Imperial/, 'radio');
+  await phone.press('Continue');
+  await phone.fill('Year of birth', '94');
+  await phone.press('Continue');
+  await captureScreen(phone, 'onboarding-about-invalid');
+  await phone.press('Female', 'radio');
+  await phone.fill('Year of birth', '1994');
+  await phone.press('Continue');
+  await phone.fill('Feet', '5');
+  await phone.fill('Inches', '6');
+  await phone.press('Continue');
+  await captureScreen(phone, 'onboarding-size-imperial');
 });

@@ -1,4 +1,9 @@
-import { askCoach, createProblemHandler, interceptRequests } from '../../e2e/support/ai';
+import {
+  askCoach,
+  createProblemHandler,
+  interceptRequests,
+  saveArchivedAiProgram,
+} from '../../e2e/support/ai';
 import { createAccount, test } from '../../e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -80,6 +85,7 @@ test('ai coach when locked or unavailable', async ({ phone }) => {
     }),
   );
   await phone.press('AI coach');
+  await captureScreen(phone, 'paywall-ai-coach', phone.getControl('Upgrade to Pro'));
   await phone.press('Close');
   await captureScreen(phone, 'ai-coach-locked');
   await phone.press('See Tercet Pro');
@@ -87,4 +93,17 @@ test('ai coach when locked or unavailable', async ({ phone }) => {
   await phone.getControl('Check again').waitFor();
   await phone.getText('Tercet Pro is active').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'ai-coach-unavailable');
+});
+
+test("program designer at a Starter's limit", async ({ phone }) => {
+  const account = await createAccount();
+  await saveArchivedAiProgram(account);
+  await phone.launchApp(account);
+  await phone.press('Design a program');
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, 'designer-offline');
+  await phone.setAirplaneMode(false);
+  await phone.press('Design program');
+  await phone.press('Save program');
+  await captureScreen(phone, 'paywall-ai-programs', phone.getControl('Upgrade to Pro'));
 });

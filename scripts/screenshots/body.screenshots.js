@@ -13,11 +13,17 @@ test('body with history', async ({ phone }) => {
   await phone.press('Save entry');
   await captureScreen(phone, 'body-entry-invalid');
   await phone.press('Close');
+  await phone.press('Fat', 'radio');
+  await captureScreen(phone, 'body-fat');
+  await phone.press('Muscle', 'radio');
+  await captureScreen(phone, 'body-muscle');
   await phone.press('Girths', 'radio');
   await phone.page.getByLabel(/Waist chart/).click();
   await captureScreen(phone, 'body-girths');
   await phone.press(/^All entries/);
   await captureScreen(phone, 'body-entries-default');
+  await phone.getControl(/Waist/).first().click();
+  await captureScreen(phone, 'body-entry-edit');
 });
 
 test('body with one reading', async ({ phone }) => {

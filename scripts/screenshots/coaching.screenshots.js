@@ -86,6 +86,12 @@ test('a new coach', async ({ phone }) => {
   await phone.resumeApp();
   await phone.press(/^Maximiliana/);
   await captureWithText(phone, 'No active program', 'client-empty');
+  await phone.press('Check-ins', 'radio');
+  await captureWithText(phone, 'No check-ins yet', 'client-check-ins-empty');
+  await phone.press('Coaching options');
+  await phone.press(/^End/);
+  await captureScreen(phone, 'client-end-confirm');
+  await phone.press('Cancel');
   await phone.setServerReachable(false);
   await phone.press('Workouts', 'radio');
   await captureWithText(phone, "Couldn't load the workouts", 'client-error');
@@ -106,6 +112,11 @@ test('joining a coach', async ({ phone }) => {
   await phone.fill('Invite code', inviteCode);
   await phone.press('Continue');
   await captureWithText(phone, 'Never shared', 'coach-invite-consent');
+  await phone.press('Accept invite');
+  await captureWithText(phone, 'Say hello', 'coach-inbox-empty');
+  await phone.launchApp(client);
+  await phone.openTab('Train');
+  await captureScreen(phone, 'train-coached', phone.getControl(/^Message your coach/));
   await phone.page.goto(`${process.env.E2E_API_URL}/invites/${inviteCode}`);
   await captureScreen(phone, 'coach-invite-page');
 });
@@ -136,4 +147,15 @@ test('coach inbox', async ({ phone }) => {
   await phone.fill('Message', 'Will do!');
   await phone.getText(/^Check-in will send/).waitFor({ state: 'hidden' });
   await captureScreen(phone, 'coach-inbox-offline');
+});
+
+test('client list without an answer from the server', async ({ phone }) => {
+  const requestPattern = /\/coach-links\?/;
+  await phone.page.route(requestPattern, () => {});
+  await openCoachTab(phone, await createCoach());
+  await captureScreen(phone, 'clients-loading');
+  await phone.page.route(requestPattern, (route) => route.abort());
+  await phone.restartApp();
+  await phone.openTab('Coach');
+  await captureWithText(phone, "Couldn't load your clients", 'clients-error');
 });

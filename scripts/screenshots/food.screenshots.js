@@ -91,6 +91,8 @@ test('barcode', async ({ phone }) => {
   await captureScreen(phone, 'barcode-offline');
   await phone.press('Enter it manually');
   await captureScreen(phone, 'barcode-unknown');
+  await phone.press('Save food');
+  await captureScreen(phone, 'barcode-unknown-invalid');
 });
 
 test('photo meal', async ({ phone }) => {
@@ -103,6 +105,9 @@ test('photo meal', async ({ phone }) => {
   await captureScreen(phone, 'photo-meal-estimating');
   await phone.press('Cancel');
   await captureScreen(phone, 'photo-meal-cancelled');
+  await failNextEstimate(phone, { status: 504, code: 'ai_timeout' });
+  await phone.press('Retry');
+  await captureScreen(phone, 'photo-meal-error', phone.getText('That took too long'));
   await failNextEstimate(phone, { status: 422, code: 'no_food' });
   await phone.press('Retry');
   await phone.getText('No food in this photo').waitFor();
@@ -125,6 +130,9 @@ test('photo meal', async ({ phone }) => {
   await phone.setDevSettings({ cameraPermission: 'denied' });
   await phone.press('Photo');
   await captureScreen(phone, 'photo-meal-denied');
+  await phone.press('Close');
+  await phone.press('Barcode');
+  await captureScreen(phone, 'barcode-denied');
 });
 
 test('nutrition targets', async ({ phone }) => {

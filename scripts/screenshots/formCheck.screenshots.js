@@ -23,6 +23,8 @@ test('form check of a squat', async ({ phone }) => {
   await phone.press('Keep counting');
   await phone.press('Stop');
   await captureScreen(phone, 'form-check-review');
+  await phone.press('Back to set');
+  await captureScreen(phone, 'workout-card-form-check');
 });
 
 test('form check of a bench press from the foot end', async ({ phone }) => {
@@ -48,6 +50,12 @@ test('form check problems', async ({ phone }) => {
   }
   // Both failures reach the crash reporter, which is the console in a browser.
   expect(phone.consoleErrors.splice(0)).toHaveLength(2);
+
+  await phone.setDevSettings({ poseScenario: 'emptyRoom' });
+  await startCamera(phone);
+  await phone.press('Stop');
+  await captureScreen(phone, 'form-check-no-reps');
+  await phone.press('Close');
 
   await phone.setDevSettings({ cameraPermission: 'denied' });
   await phone.press('Form check');

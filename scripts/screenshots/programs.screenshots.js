@@ -55,6 +55,9 @@ test('train without a program', async ({ phone }) => {
   await captureScreen(phone, 'today-training-empty');
   await phone.openTab('Train');
   await captureScreen(phone, 'train-empty');
+  await phone.press(/^All programs/);
+  await captureScreen(phone, 'programs-empty');
+  await phone.press('Back');
   await phone.press('Build my own');
   await captureScreen(phone, 'program-editor-new');
   await phone.press('Add exercises');
@@ -63,6 +66,8 @@ test('train without a program', async ({ phone }) => {
   await phone.press('Add 1 exercise');
   await phone.press('Next week');
   await captureScreen(phone, 'program-editor-repeated-week', phone.getControl('Change this week'));
+  await phone.press('Back');
+  await captureScreen(phone, 'program-editor-discard');
 });
 
 for (const [state, program] of Object.entries(PROGRAMS_BY_TODAY_STATE)) {

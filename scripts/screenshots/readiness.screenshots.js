@@ -21,6 +21,9 @@ test('a first, low check-in without health access', async ({ phone }) => {
   await captureScreen(phone, 'today-low-readiness');
   await phone.press(/^Readiness \d+/);
   await captureScreen(phone, 'readiness-first');
+  await phone.press('Previous day');
+  await captureScreen(phone, 'readiness-no-check-in', phone.getText('No check-in'));
+  await phone.press('Next day');
   await phone.press('Edit check-in');
   await captureScreen(phone, 'check-in-denied', phone.getControl('Allow access'));
   await phone.press('Sleep: not set');

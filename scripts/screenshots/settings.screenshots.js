@@ -19,6 +19,7 @@ test('settings', async ({ phone }) => {
   await phone.press('Settings');
   await phone.press('Check-in reminder', 'switch');
   await captureScreen(phone, 'settings-default');
+  await captureScreen(phone, 'settings-account', phone.getControl('Delete account'));
   for (const [buttonName, screenshotName, exitButtonName] of DESTINATIONS) {
     await phone.press(buttonName);
     await captureScreen(phone, screenshotName);
@@ -41,4 +42,18 @@ test('a refused entry and a Pro subscription', async ({ phone }) => {
   await phone.press(/^Subscription/);
   await phone.press('Manage subscription');
   await captureScreen(phone, 'paywall-pro-error');
+});
+
+test('an entry logged offline', async ({ phone }) => {
+  await phone.launchApp(await createAccount());
+  await phone.setAirplaneMode(true);
+  await logBodyWeight(phone, '81');
+  await phone.openTab('Today');
+  await captureScreen(phone, 'today-offline', phone.getControl(/^Saved on this phone/));
+  await phone.press(/^Saved on this phone/);
+  await captureScreen(phone, 'sync-offline');
+  await phone.press('Back');
+  await phone.press('Settings');
+  await phone.press(/^Subscription/);
+  await captureScreen(phone, 'paywall-offline');
 });

@@ -4,6 +4,7 @@ import { captureScreen } from './captureScreen';
 
 const RESULT_CASES = [
   { type: 'intake', title: /^Intake/, optionIndexes: '01110111110101111111' },
+  { type: 'metabolic', title: /^Metabolic type/, optionIndexes: '010201001200102' },
   { type: 'dosha', title: /^Ayurveda dosha/, optionIndexes: '101101201012101021102' },
   {
     type: 'tcm',

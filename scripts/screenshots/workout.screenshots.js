@@ -76,6 +76,9 @@ test('workout from the first set to the summary', async ({ phone }) => {
 test('workout sheets', async ({ phone }) => {
   await phone.launchApp(await createLifter(), { notificationPermission: 'denied' });
   await phone.press('Start workout');
+  await captureSheet(phone, 'paywall-form-check', 'Form check');
+  await captureSheet(phone, 'workout-sheet-menu', 'Workout options');
+  await captureSheet(phone, 'workout-sheet-discard', 'Workout options', 'Discard workout');
   await captureSheet(phone, 'workout-sheet-exercise', 'Exercise options');
   await captureSheet(phone, 'workout-sheet-set-type', /change set type/);
   await captureSheet(phone, 'workout-sheet-plates', /^Plates/);
@@ -96,7 +99,9 @@ test('workout cards in pounds', async ({ phone }) => {
   await phone.press('Exercise options');
   await phone.press('Add a note');
   await phone.fill('Note', 'Bench on the second notch. Pause at the chest.');
+  await captureScreen(phone, 'workout-sheet-note');
   await phone.press('Save note');
+  await phone.fill('Weight', '22.5');
   await captureScreen(phone, 'workout-card-dumbbell');
   await phone.press('Done');
   await captureScreen(phone, 'workout-card-superset');
@@ -125,7 +130,11 @@ test('history and progress', async ({ phone }) => {
     .first()
     .click();
   await captureScreen(phone, 'history-session');
-  await captureSheet(phone, 'history-edit-set', /^Set 1: 100 kg/);
+  await phone.press(/^Set 1: 100 kg/);
+  await phone.fill('Reps', '8');
+  await captureScreen(phone, 'history-edit-set');
+  await phone.press('Save set');
+  await captureScreen(phone, 'history-session-edited', phone.getText('Edited'));
   await captureSheet(phone, 'history-edit-session', 'Edit workout');
   await captureSheet(phone, 'history-delete', 'Delete workout');
   await phone.press('Repeat workout');
