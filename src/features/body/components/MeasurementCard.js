@@ -40,7 +40,8 @@ export function MeasurementCard({ field, lastDay }) {
   const hasTrend = field === 'weightKg';
   const title = hasTrend ? 'Trend weight' : MEASUREMENTS[field].label;
   const { trend, value } = points.at(-1);
-  const formatReadout = (point) => `${formatNumber(point.value, 2)} ${unit}`;
+  const suffix = unit === '%' ? unit : ` ${unit}`;
+  const formatReadout = (point) => formatNumber(point.value, 2) + suffix;
 
   return (
     <Card>
@@ -54,12 +55,12 @@ export function MeasurementCard({ field, lastDay }) {
             />
           )}
           {!hasTrend && points.length > 1 && (
-            <Badge label={`${formatSignedNumber(change, 1)} ${unit}`} color={colors.teal} />
+            <Badge label={formatSignedNumber(change, 1) + suffix} color={colors.teal} />
           )}
         </Row>
         <Text variant="numberLarge">
           {formatNumber(hasTrend ? trend : value, 1)}
-          <Text> {unit}</Text>
+          <Text>{suffix}</Text>
         </Text>
       </Stack>
       <TimeChart
