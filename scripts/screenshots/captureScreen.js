@@ -5,9 +5,17 @@ const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LAYOUT_DELAY_MS = 350;
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
+/** A browser scrolls a sheet's frame to a control that is focused before the sheet has slid in. */
+function resetSheetOffset(page) {
+  return page.locator('[role="dialog"] > *').evaluateAll((frames) => {
+    for (const frame of frames) frame.scrollTop = 0;
+  });
+}
+
 async function saveScreenshot(page, path, subject) {
   await subject?.scrollIntoViewIfNeeded();
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await resetSheetOffset(page);
   await page.screenshot({ path });
 }
 

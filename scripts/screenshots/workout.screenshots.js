@@ -31,10 +31,14 @@ async function createLifter(options) {
         reps: 6 - (weeksAgo % 3),
       },
       { exerciseId: 'romanian-deadlift', setCount: 3, weightKg: 90, reps: 8 },
-      { exerciseId: 'assisted-pull-up', setCount: 3, weightKg: 20, reps: 9 },
     ];
     await saveSession(account, { daysAgo: 3 + 7 * weeksAgo, exercises });
   }
+  await saveSession(account, {
+    daysAgo: 100,
+    title: 'Upper Strength',
+    exercises: [{ exerciseId: 'assisted-pull-up', setCount: 3, weightKg: 20, reps: 9 }],
+  });
   return account;
 }
 
