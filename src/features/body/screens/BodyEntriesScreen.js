@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import {
   Button,
   DetailHeader,
@@ -69,7 +68,7 @@ function BodyEntryList({ onSelect }) {
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={renderEntry}

@@ -59,6 +59,9 @@ export const ExerciseList = memo(function ExerciseList({
   if (isPending) return <Skeleton heights={[48, 48, 48, 48, 48, 48]} style={styles.list} />;
   return (
     <FlashList
+      // FlashList throws at a late layout event of a removed row (Shopify/flash-list#2291).
+      // A new list for each row count never has a removed row.
+      key={rows.length}
       ref={listRef}
       data={rows}
       keyExtractor={({ key }) => key}

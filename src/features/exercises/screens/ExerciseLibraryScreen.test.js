@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { readExerciseCatalog } from '../../../../test/readExerciseCatalog';
@@ -21,6 +22,17 @@ test('a category chip hides the other categories', async () => {
   await pressButton('Shoulders', 'checkbox');
 
   expect(screen.queryByText('Wall Sit')).toBeNull();
+});
+
+test('a search that removes rows mounts a new list, which has no stale row indexes', async () => {
+  await renderLibrary();
+  await screen.findByText('Wall Sit');
+  const initialList = screen.UNSAFE_getByType(FlashList);
+
+  await fillField('Search exercises', 'face pull');
+  await screen.findByText('Best matches');
+
+  expect(screen.UNSAFE_getByType(FlashList) === initialList).toBe(false);
 });
 
 test('Retry downloads a catalog that failed to download', async () => {

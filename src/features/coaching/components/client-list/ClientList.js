@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Mail from 'lucide-react-native/icons/mail';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   ListCard,
@@ -19,9 +18,6 @@ import { buildClientRows } from '../../utils/clientRows';
 import { formatExpiry } from '../../utils/formatting';
 import { ClientCard } from './ClientCard';
 import { PendingInviteSheet } from './PendingInviteSheet';
-
-// Search results and urgent clients appear at the top, and must not be inserted out of view.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
 
 export function ClientList({ clients }) {
   const navigation = useNavigation();
@@ -57,10 +53,9 @@ export function ClientList({ clients }) {
         <SearchField label="Search clients" value={query} onChangeText={setQuery} />
         <OfflineNotice message="You're offline. This list may be out of date." />
       </Stack>
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         ListEmptyComponent={
           <EmptyState
@@ -69,7 +64,6 @@ export function ClientList({ clients }) {
             message="Try another name or e-mail address."
           />
         }
-        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}

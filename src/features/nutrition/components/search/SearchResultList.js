@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, Row, SectionHeader } from '../../../../shared/components';
 import { colors, spacing } from '../../../../shared/theme';
 import { formatNumber } from '../../../../shared/utils/numbers';
 import { formatGrams } from '../../utils/nutrients';
 
-const NO_SCROLL_ANCHORING = { disabled: true };
+const INITIAL_ROW_COUNT = 14;
 
 /** Returns "105 kcal · 1 medium · 118 g". */
 function formatServing({ kcal, grams, portions, aiEstimated }) {
@@ -46,7 +45,7 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderItem({ item: { key, title, result }, index }) {
+  function renderItem({ item: { title, result }, index }) {
     if (!result) {
       return (
         <View style={index > 0 && styles.laterSection}>
@@ -54,10 +53,8 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
         </View>
       );
     }
-    // The key cancels a press when arriving results recycle its cell for another food.
     return (
       <SearchResultRow
-        key={key}
         draft={result.draft}
         isLogged={loggedMeals.some(({ name }) => name === result.draft.name)}
         onPress={() => onSelect(result)}
@@ -67,13 +64,12 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ result }) => (result ? 'result' : 'header')}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
