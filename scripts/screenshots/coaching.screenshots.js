@@ -22,7 +22,7 @@ test('client list', async ({ phone }) => {
   await phone.press(/^emma/);
   await captureScreen(phone, 'clients-pending-invite');
   await phone.press('Close');
-  await captureScreen(phone, 'clients-end-of-list');
+  await captureScreen(phone, 'clients-end-of-list', phone.getControl(/^emma/));
   await phone.setAirplaneMode(true);
   await phone.fill('Search clients', 'zz');
   await captureScreen(phone, 'clients-offline-no-match');
@@ -32,8 +32,7 @@ test('client detail', async ({ phone }) => {
   await openCoachTab(phone, await createAccount({ persona: 'coach' }));
   await phone.press(/^Priya/);
   await captureWithText(phone, 'Run down', 'client-overview');
-  await phone.getControl('Edit remaining days').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'client-program');
+  await captureScreen(phone, 'client-program', phone.getControl('Edit remaining days'));
   await phone.press('Edit remaining days');
   await captureWithText(phone, 'Edit program', 'client-program-editor');
   await phone.press('Back');
@@ -87,6 +86,12 @@ test('a new coach', async ({ phone }) => {
   await phone.resumeApp();
   await phone.press(/^Maximiliana/);
   await captureWithText(phone, 'No active program', 'client-empty');
+  await phone.press('Check-ins', 'radio');
+  await captureWithText(phone, 'No check-ins yet', 'client-check-ins-empty');
+  await phone.press('Coaching options');
+  await phone.press(/^End/);
+  await captureScreen(phone, 'client-end-confirm');
+  await phone.press('Cancel');
   await phone.setServerReachable(false);
   await phone.press('Workouts', 'radio');
   await captureWithText(phone, "Couldn't load the workouts", 'client-error');
@@ -107,6 +112,11 @@ test('joining a coach', async ({ phone }) => {
   await phone.fill('Invite code', inviteCode);
   await phone.press('Continue');
   await captureWithText(phone, 'Never shared', 'coach-invite-consent');
+  await phone.press('Accept invite');
+  await captureWithText(phone, 'Say hello', 'coach-inbox-empty');
+  await phone.launchApp(client);
+  await phone.openTab('Train');
+  await captureScreen(phone, 'train-coached', phone.getControl(/^Message your coach/));
   await phone.page.goto(`${process.env.E2E_API_URL}/invites/${inviteCode}`);
   await captureScreen(phone, 'coach-invite-page');
 });
@@ -131,10 +141,21 @@ test('coach inbox', async ({ phone }) => {
   await phone.press('4', 'radio');
   await phone.fill('Notes', 'Slept badly on Tuesday, otherwise a solid week.');
   await addCheckInPhoto(phone);
-  await captureScreen(phone, 'coach-check-in-filled');
+  await captureScreen(phone, 'coach-check-in-filled', phone.getControl('Remove photo'));
   await phone.setAirplaneMode(true);
   await phone.press('Send check-in');
   await phone.fill('Message', 'Will do!');
   await phone.getText(/^Check-in will send/).waitFor({ state: 'hidden' });
   await captureScreen(phone, 'coach-inbox-offline');
+});
+
+test('client list without an answer from the server', async ({ phone }) => {
+  const requestPattern = /\/coach-links\?/;
+  await phone.page.route(requestPattern, () => {});
+  await openCoachTab(phone, await createCoach());
+  await captureScreen(phone, 'clients-loading');
+  await phone.page.route(requestPattern, (route) => route.abort());
+  await phone.restartApp();
+  await phone.openTab('Coach');
+  await captureWithText(phone, "Couldn't load your clients", 'clients-error');
 });

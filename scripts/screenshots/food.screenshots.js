@@ -32,9 +32,9 @@ async function pickDrawnPhoto(phone) {
 
 test('food diary', async ({ phone }) => {
   await openFoodTab(phone, await createAccount({ persona: 'pro' }));
+  await phone.getText('Snacks').waitFor();
   await captureScreen(phone, 'food-day');
-  await phone.getControl('Chart', 'radiogroup').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'food-week');
+  await captureScreen(phone, 'food-week', phone.getControl('Chart', 'radiogroup'));
   await phone.press(/^Oat flakes,/);
   await captureScreen(phone, 'food-edit-meal');
   await phone.press('Copy');
@@ -46,8 +46,7 @@ test('food diary', async ({ phone }) => {
   await quickAddKcal(phone, '1400');
   await captureScreen(phone, 'food-over-target');
   await phone.openTab('Today');
-  await phone.getText('kcal over').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'food-today-card');
+  await captureScreen(phone, 'food-today-card', phone.getText('kcal over'));
 });
 
 test('food search', async ({ phone }) => {
@@ -75,6 +74,7 @@ test('food search', async ({ phone }) => {
 
 test('barcode', async ({ phone }) => {
   await openFoodTab(phone, await createAccount());
+  await phone.getText('Snacks').waitFor();
   await captureScreen(phone, 'food-empty');
   await phone.press('Barcode');
   await captureScreen(phone, 'barcode-scanning');
@@ -91,6 +91,8 @@ test('barcode', async ({ phone }) => {
   await captureScreen(phone, 'barcode-offline');
   await phone.press('Enter it manually');
   await captureScreen(phone, 'barcode-unknown');
+  await phone.press('Save food');
+  await captureScreen(phone, 'barcode-unknown-invalid');
 });
 
 test('photo meal', async ({ phone }) => {
@@ -103,6 +105,9 @@ test('photo meal', async ({ phone }) => {
   await captureScreen(phone, 'photo-meal-estimating');
   await phone.press('Cancel');
   await captureScreen(phone, 'photo-meal-cancelled');
+  await failNextEstimate(phone, { status: 504, code: 'ai_timeout' });
+  await phone.press('Retry');
+  await captureScreen(phone, 'photo-meal-error', phone.getText('That took too long'));
   await failNextEstimate(phone, { status: 422, code: 'no_food' });
   await phone.press('Retry');
   await phone.getText('No food in this photo').waitFor();
@@ -121,10 +126,13 @@ test('photo meal', async ({ phone }) => {
   await phone.getText('Will estimate when online').waitFor();
   await captureScreen(phone, 'photo-meal-offline');
   await phone.press('Done');
-  await captureScreen(phone, 'photo-meal-queued');
+  await captureScreen(phone, 'photo-meal-queued', phone.getText('Will estimate when online'));
   await phone.setDevSettings({ cameraPermission: 'denied' });
   await phone.press('Photo');
   await captureScreen(phone, 'photo-meal-denied');
+  await phone.press('Close');
+  await phone.press('Barcode');
+  await captureScreen(phone, 'barcode-denied');
 });
 
 test('nutrition targets', async ({ phone }) => {
@@ -142,11 +150,9 @@ test('nutrition targets', async ({ phone }) => {
   await captureScreen(phone, 'targets-offer');
   await phone.press(/^Recalculate/);
   await captureScreen(phone, 'targets-calculator');
-  await phone.getText(/^New targets apply/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'targets-steps');
+  await captureScreen(phone, 'targets-steps', phone.getText(/^New targets apply/));
   await phone.fill('Weight', '125');
-  await phone.getControl('Method', 'radiogroup').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'targets-safeguard');
+  await captureScreen(phone, 'targets-safeguard', phone.getControl('Method', 'radiogroup'));
   await phone.press('Manual', 'radio');
   await captureScreen(phone, 'targets-manual');
 });

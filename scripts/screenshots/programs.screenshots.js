@@ -19,8 +19,7 @@ test('train with a program', async ({ phone }) => {
   await captureScreen(phone, 'program-day-next');
   await phone.press('Back');
   await phone.press('Upper Volume, done');
-  await phone.getText(/^Sets per muscle/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'program-day-done');
+  await captureScreen(phone, 'program-day-done', phone.getText(/^Sets per muscle/));
   await phone.press('Back');
   await phone.press(/^All programs/);
   await captureScreen(phone, 'programs-default');
@@ -56,6 +55,9 @@ test('train without a program', async ({ phone }) => {
   await captureScreen(phone, 'today-training-empty');
   await phone.openTab('Train');
   await captureScreen(phone, 'train-empty');
+  await phone.press(/^All programs/);
+  await captureScreen(phone, 'programs-empty');
+  await phone.press('Back');
   await phone.press('Build my own');
   await captureScreen(phone, 'program-editor-new');
   await phone.press('Add exercises');
@@ -63,7 +65,9 @@ test('train without a program', async ({ phone }) => {
   await captureScreen(phone, 'exercise-picker-selected');
   await phone.press('Add 1 exercise');
   await phone.press('Next week');
-  await captureScreen(phone, 'program-editor-repeated-week');
+  await captureScreen(phone, 'program-editor-repeated-week', phone.getControl('Change this week'));
+  await phone.press('Back');
+  await captureScreen(phone, 'program-editor-discard');
 });
 
 for (const [state, program] of Object.entries(PROGRAMS_BY_TODAY_STATE)) {
@@ -72,7 +76,6 @@ for (const [state, program] of Object.entries(PROGRAMS_BY_TODAY_STATE)) {
     const { days } = await saveProgram(account, program);
     await completeDay(phone, account, days[0]);
     await phone.launchApp(account);
-    await phone.getControl('Start empty workout').scrollIntoViewIfNeeded();
-    await captureScreen(phone, `today-training-${state}`);
+    await captureScreen(phone, `today-training-${state}`, phone.getControl('Start empty workout'));
   });
 }

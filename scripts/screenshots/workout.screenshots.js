@@ -31,10 +31,14 @@ async function createLifter(options) {
         reps: 6 - (weeksAgo % 3),
       },
       { exerciseId: 'romanian-deadlift', setCount: 3, weightKg: 90, reps: 8 },
-      { exerciseId: 'assisted-pull-up', setCount: 3, weightKg: 20, reps: 9 },
     ];
     await saveSession(account, { daysAgo: 3 + 7 * weeksAgo, exercises });
   }
+  await saveSession(account, {
+    daysAgo: 100,
+    title: 'Upper Strength',
+    exercises: [{ exerciseId: 'assisted-pull-up', setCount: 3, weightKg: 20, reps: 9 }],
+  });
   return account;
 }
 
@@ -76,6 +80,9 @@ test('workout from the first set to the summary', async ({ phone }) => {
 test('workout sheets', async ({ phone }) => {
   await phone.launchApp(await createLifter(), { notificationPermission: 'denied' });
   await phone.press('Start workout');
+  await captureSheet(phone, 'paywall-form-check', 'Form check');
+  await captureSheet(phone, 'workout-sheet-menu', 'Workout options');
+  await captureSheet(phone, 'workout-sheet-discard', 'Workout options', 'Discard workout');
   await captureSheet(phone, 'workout-sheet-exercise', 'Exercise options');
   await captureSheet(phone, 'workout-sheet-set-type', /change set type/);
   await captureSheet(phone, 'workout-sheet-plates', /^Plates/);
@@ -96,7 +103,9 @@ test('workout cards in pounds', async ({ phone }) => {
   await phone.press('Exercise options');
   await phone.press('Add a note');
   await phone.fill('Note', 'Bench on the second notch. Pause at the chest.');
+  await captureScreen(phone, 'workout-sheet-note');
   await phone.press('Save note');
+  await phone.fill('Weight', '22.5');
   await captureScreen(phone, 'workout-card-dumbbell');
   await phone.press('Done');
   await captureScreen(phone, 'workout-card-superset');
@@ -125,7 +134,11 @@ test('history and progress', async ({ phone }) => {
     .first()
     .click();
   await captureScreen(phone, 'history-session');
-  await captureSheet(phone, 'history-edit-set', /^Set 1: 100 kg/);
+  await phone.press(/^Set 1: 100 kg/);
+  await phone.fill('Reps', '8');
+  await captureScreen(phone, 'history-edit-set');
+  await phone.press('Save set');
+  await captureScreen(phone, 'history-session-edited', phone.getText('Edited'));
   await captureSheet(phone, 'history-edit-session', 'Edit workout');
   await captureSheet(phone, 'history-delete', 'Delete workout');
   await phone.press('Repeat workout');
@@ -134,8 +147,7 @@ test('history and progress', async ({ phone }) => {
   await phone.press('Back');
   await phone.press('Progress', 'radio');
   await captureScreen(phone, 'history-progress');
-  await phone.getControl('All', 'radio').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'history-progress-strength');
+  await captureScreen(phone, 'history-progress-strength', phone.getControl('All', 'radio'));
 });
 
 test('empty history and workout', async ({ phone }) => {

@@ -143,3 +143,19 @@ test('the calculator says why it gives an underweight user no deficit', async ()
 
   expect(await screen.findByText(/already low for your height/)).toBeOnTheScreen();
 });
+
+test("labels the week chart's line with the target", async () => {
+  await renderFoodTab({ records: { nutritionTargets: [{ ...TARGET, kcal: 2134 }] } });
+
+  expect(await screen.findByText('2,134')).toBeOnTheScreen();
+});
+
+test('shows no macros for a quick add of calories alone', async () => {
+  const meal = buildMeal({ date: today, grams: null, proteinG: 0, carbsG: 0, fatG: 0 });
+
+  await renderFoodTab({ records: { meals: [meal] } });
+
+  expect(await screen.findByRole('button', { name: 'Rice, 260 kcal' })).not.toHaveTextContent(
+    /P\s0/,
+  );
+});

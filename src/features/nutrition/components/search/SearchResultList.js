@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, Row, SectionHeader } from '../../../../shared/components';
 import { colors, spacing } from '../../../../shared/theme';
 import { formatNumber } from '../../../../shared/utils/numbers';
 import { formatGrams } from '../../utils/nutrients';
 
-const NO_SCROLL_ANCHORING = { disabled: true };
+const INITIAL_ROW_COUNT = 14;
 
 /** Returns "105 kcal · 1 medium · 118 g". */
 function formatServing({ kcal, grams, portions, aiEstimated }) {
@@ -46,12 +45,16 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderItem({ item: { key, title, result } }) {
-    if (!result) return <SectionHeader title={title} />;
-    // The key cancels a press when arriving results recycle its cell for another food.
+  function renderItem({ item: { title, result }, index }) {
+    if (!result) {
+      return (
+        <View style={index > 0 && styles.laterSection}>
+          <SectionHeader title={title} />
+        </View>
+      );
+    }
     return (
       <SearchResultRow
-        key={key}
         draft={result.draft}
         isLogged={loggedMeals.some(({ name }) => name === result.draft.name)}
         onPress={() => onSelect(result)}
@@ -61,13 +64,12 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ result }) => (result ? 'result' : 'header')}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -78,6 +80,7 @@ export function SearchResultList({ query, sections, loggedMeals, footer, onSelec
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
+  laterSection: { paddingTop: spacing.md },
   row: { borderBottomWidth: 1, borderBottomColor: colors.border },
   details: { flex: 1 },
 });
