@@ -6,7 +6,7 @@ import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
 import { createEntryDetector, findFrameProblem, findStartProblem, isDark } from './framing';
 import { LIFTS } from './lifts';
 import { createLoadCheck, hasWalkedAway } from './loadRules';
-import { isMotionRep } from './motionRules';
+import { isMotionRep, isRacking } from './motionRules';
 import { measurePose, mergeSides } from './poseMeasures';
 import { isPoseRep } from './poseRules';
 
@@ -27,11 +27,26 @@ export function createRepCounter(liftId) {
   let poseSegment = null;
   let motionSegment = null;
   let lastSeenMs = -Infinity;
+  let lastMotionRep = null;
 
   function saveRep(signal, candidate, timestampMs) {
     const shouldCheckLoad = lift.isLoadOnFloor && repLog.isNewRep(signal, candidate);
     if (shouldCheckLoad && !acceptLoad(candidate, motionSegment.history)) return;
     repLog.saveCandidate(signal, candidate, timestampMs);
+  }
+
+  function isValidMotionRep(candidate, timestampMs) {
+    return (
+      isMotionRep(lift, candidate, timestampMs) &&
+      !isRacking(lift, candidate, lastMotionRep) &&
+      !isRefutedByPose(lift, candidate, motionSegment.history)
+    );
+  }
+
+  function isValidPoseRep(candidate, timestampMs) {
+    if (!isPoseRep(lift, candidate, timestampMs)) return false;
+    if (!motionSegment) return true;
+    return !isRefutedByMotion(lift, candidate, motionSegment.history, lastMotionRep !== null);
   }
 
   function followMotion(frame, measurement) {
@@ -44,11 +59,10 @@ export function createRepCounter(liftId) {
     const candidate = motionSegment?.addFrame(frame, measurement);
     if (!candidate || timestampMs - lastSeenMs > MAX_POSE_GAP_MS) return;
 
-    const isRep =
-      repLog.hasCandidate('motion', candidate) ||
-      (isMotionRep(lift, candidate, timestampMs) &&
-        !isRefutedByPose(lift, candidate, motionSegment.history));
-    if (isRep) saveRep('motion', candidate, timestampMs);
+    if (repLog.hasCandidate('motion', candidate) || isValidMotionRep(candidate, timestampMs)) {
+      lastMotionRep = candidate;
+      saveRep('motion', candidate, timestampMs);
+    }
   }
 
   function followPose(frame, measurement) {
@@ -60,13 +74,9 @@ export function createRepCounter(liftId) {
     if (isCounted && lift.isLoadOnFloor && hasWalkedAway(lift, candidate, poseSegment.history)) {
       repLog.withdrawLastRep();
       poseSegment = null;
-      return;
+    } else if (isCounted || isValidPoseRep(candidate, frame.timestampMs)) {
+      saveRep('pose', candidate, frame.timestampMs);
     }
-    const isRep =
-      isCounted ||
-      (isPoseRep(lift, candidate, frame.timestampMs) &&
-        !(motionSegment && isRefutedByMotion(lift, candidate, motionSegment.history)));
-    if (isRep) saveRep('pose', candidate, frame.timestampMs);
   }
 
   /** Returns `{ status, progress, reps }`. `reps` keeps its identity until a rep changes. */

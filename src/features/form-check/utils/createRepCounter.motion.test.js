@@ -64,6 +64,24 @@ describe('movements that are not reps', () => {
     },
   );
 
+  test('ignores a certain pose that moves without the plate of the earlier reps', () => {
+    const frames = overrideBetween(squatFrames, 4900, Infinity, { movingBlocks: [] });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(2);
+  });
+
+  test('ignores a descent far shorter than the previous rep, as into the rack', () => {
+    const getProgress = (ms) =>
+      2 * (getRamp(ms, 1000, 2000) - getRamp(ms, 2000, 3000)) +
+      0.8 * (getRamp(ms, 4000, 4500) - getRamp(ms, 5000, 5500));
+    const frames = buildSetFrames({ liftId: 'bench-press', durationMs: 7000 }).map((frame) => {
+      const speed = 10 * (getProgress(frame.timestampMs - 10) - getProgress(frame.timestampMs));
+      return { ...frame, presence: 0.6, movingBlocks: [{ x: 0.3, y: 0.5, speed, weight: 1 }] };
+    });
+
+    expect(countFrames('bench-press', frames).reps).toHaveLength(1);
+  });
+
   test('ignores an uncertain pose that moves in a still picture', () => {
     const frames = overrideBetween(buildThreeReps('squat'), 0, Infinity, { presence: 0.6 });
 

@@ -1,4 +1,8 @@
+import clamp from 'lodash/clamp';
+
 const MIN_REVERSAL_FRACTION = 0.3;
+// Getting into position can be a far longer stroke than the reps that follow it.
+const MAX_REVERSAL_RATIO = 2;
 const RETAINED_STROKE_COUNT = 3;
 
 export function measureTravelM({ from, to }) {
@@ -29,7 +33,11 @@ export function createStrokeDetector(minTravelM) {
 
   function continueStroke(stroke, sample) {
     const riseM = sample.heightM - stroke.to.heightM;
-    const reversalM = Math.max(minTravelM, MIN_REVERSAL_FRACTION * measureTravelM(stroke));
+    const reversalM = clamp(
+      MIN_REVERSAL_FRACTION * measureTravelM(stroke),
+      minTravelM,
+      MAX_REVERSAL_RATIO * minTravelM,
+    );
     if (stroke.isRising ? riseM > 0 : riseM < 0) stroke.to = sample;
     else startStroke(stroke.to, sample, reversalM);
   }

@@ -6,7 +6,7 @@ import { selectStrokeSamples } from './selectSamples';
 const MAX_OUT_OF_POSITION_SHARE = 0.5;
 const MIN_TRACKED_SHARE = 0.85;
 const MIN_POSE_TRAVEL_RATIO = 0.75;
-const MIN_CONFIRMING_TRAVEL_RATIO = 0.25;
+const MIN_CONFIRMING_TRAVEL_RATIO = 0.4;
 const SETUP_WINDOW_MS = 550;
 const MAX_SETUP_PROGRESS = 0.5;
 const MIN_SETUP_SHARE = 0.4;
@@ -45,10 +45,13 @@ function isConfirmedByMotion(lift, stroke, motionHistory) {
   return travelM >= MIN_CONFIRMING_TRAVEL_RATIO * lift.minTravelM;
 }
 
-/** An uncertain pose jumps about, so the picture has to move with each of its strokes. */
-export function isRefutedByMotion(lift, candidate, motionHistory) {
+/**
+ * A wrong pose jumps about, so the picture has to move with each of its strokes. A certain pose is
+ * exempt while `isLoadVisible` is false, because an empty bar moves too little of the picture.
+ */
+export function isRefutedByMotion(lift, candidate, motionHistory, isLoadVisible) {
   const strokes = listRepStrokes(lift, candidate);
   const samples = strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
-  if (getShare(samples, isTracked) >= MIN_TRACKED_SHARE) return false;
+  if (!isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE) return false;
   return !strokes.every((stroke) => isConfirmedByMotion(lift, stroke, motionHistory));
 }

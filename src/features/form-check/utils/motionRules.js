@@ -6,8 +6,9 @@ const MIN_STROKE_MS = 250;
 const HALF_STRENGTH_WEIGHT = 0.15;
 const MIN_CLARITY = 0.48;
 const MIN_SHARE_BELOW_HANDS = 0.25;
-const MIN_RETURNED_SHARE = 0.65;
+const MIN_RETURNED_SHARE = 0.6;
 const LOCKOUT_DELAY_MS = 300;
+const MAX_RACKING_TRAVEL_SHARE = 0.45;
 
 /** Samples count by their travel, so that a sticking point does not weaken the stroke. */
 function measureTypicalRisingWeight(samples) {
@@ -38,6 +39,13 @@ function hasLiftedFromFloor({ movingSamples }) {
     sumBy(movingSamples, 'risingWeightBelowHands') >=
     MIN_SHARE_BELOW_HANDS * sumBy(movingSamples, 'risingWeight')
   );
+}
+
+/** Racking the bar and sitting up is a descent and a rise too, but a much shorter descent. */
+export function isRacking({ startPosition }, { lowering }, previousRep) {
+  if (startPosition !== 'top' || !previousRep) return false;
+  const previousTravelM = Math.min(previousRep.lowering.travelM, previousRep.lifting.travelM);
+  return lowering.travelM < MAX_RACKING_TRAVEL_SHARE * previousTravelM;
 }
 
 export function isMotionRep(lift, { lifting, lowering }, timestampMs) {
