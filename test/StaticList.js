@@ -2,18 +2,10 @@ import { Fragment, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 /** Stands in for FlashList, which renders no rows without native layout measurements. */
-export function StaticList({
-  ref,
-  data,
-  renderItem,
-  keyExtractor,
-  ListEmptyComponent,
-  ListFooterComponent,
-}) {
+export function StaticList({ ref, data, renderItem, keyExtractor, ListFooterComponent }) {
   useImperativeHandle(ref, () => ({ scrollToOffset: jest.fn() }));
   return (
     <View>
-      {data.length === 0 && ListEmptyComponent}
       {data.map((item, index) => (
         <Fragment key={keyExtractor(item, index)}>{renderItem({ item, index })}</Fragment>
       ))}

@@ -8,13 +8,20 @@ import { getErrorMessage } from '../utils/getErrorMessage';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export function Notice({ message, icon: Icon = Info, color = colors.textSecondary, role }) {
+export function Notice({
+  message,
+  icon: Icon = Info,
+  color = colors.textSecondary,
+  role,
+  accessory,
+}) {
   return (
     <Row role={role} style={[styles.notice, { backgroundColor: applyOpacity(color, 0.1) }]}>
       <Icon size={18} color={color} />
       <Text variant="caption" color={colors.textSecondary} isFlexible>
         {message}
       </Text>
+      {accessory}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   addPlateMotion,
   buildSetFrames,
@@ -46,6 +47,29 @@ describe('when a plate hides the lifter', () => {
 
     expect(countFrames('squat', frames).reps).toHaveLength(3);
   });
+});
+
+test('counts each squat once, whichever short spans of its pose are lost or uncertain', () => {
+  const faults = fc.array(
+    fc.record({
+      startMs: fc.integer({ min: 500, max: 7500 }),
+      overrides: fc.constantFrom({ pose: null, presence: 0 }, { presence: 0.6 }),
+    }),
+    { maxLength: 5 },
+  );
+  const squatFrames = addPlateMotion(buildThreeReps('squat'));
+
+  fc.assert(
+    fc.property(faults, (faultList) => {
+      const frames = faultList.reduce(
+        (result, { startMs, overrides }) =>
+          overrideBetween(result, startMs, startMs + 200, overrides),
+        squatFrames,
+      );
+      expect(countFrames('squat', frames).reps).toHaveLength(3);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
 });
 
 describe('movements that are not reps', () => {

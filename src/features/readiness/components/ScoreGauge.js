@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Ring, Text } from '../../../shared/components';
 import { getReadinessBand } from '../utils/bands';
 
@@ -16,6 +17,7 @@ export function ScoreGauge({ score, size, children }) {
         role="img"
         aria-label={`Readiness ${score}`}
         allowFontScaling={false}
+        style={score === 100 && styles.threeDigits}
       >
         {score}
       </Text>
@@ -23,3 +25,5 @@ export function ScoreGauge({ score, size, children }) {
     </Ring>
   );
 }
+
+const styles = StyleSheet.create({ threeDigits: { transform: [{ scale: 0.85 }] } });

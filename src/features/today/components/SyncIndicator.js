@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Notice, Touchable } from '../../../shared/components';
@@ -13,17 +14,20 @@ export function SyncIndicator() {
   const waitingCount = useSyncStatus((status) => (status.error ? status.pendingCount : 0));
 
   if (failedCount === 0 && waitingCount === 0) return null;
+  const chevron = <ChevronRight size={18} color={colors.textTertiary} />;
   return (
     <Touchable onPress={() => navigation.navigate('SyncStatus')}>
       {failedCount > 0 ? (
         <Notice
           icon={CloudAlert}
+          accessory={chevron}
           color={colors.amber}
           message={`Needs attention: ${formatCount(failedCount, 'entry', 'entries')} couldn't sync.`}
         />
       ) : (
         <Notice
           icon={CloudOff}
+          accessory={chevron}
           message={`Saved on this phone. ${formatCount(waitingCount, 'entry', 'entries')} will sync later.`}
         />
       )}
