@@ -2,13 +2,18 @@ import { expect, test } from '@playwright/test';
 
 /** Runs in the page. The picture is black, except for rgb(255, 102, 0) in its top left quarter. */
 function readFromPicture({ methodName, parameters, shouldFlipX }) {
-  const picture = Object.assign(new OffscreenCanvas(64, 64), { videoWidth: 64, videoHeight: 64 });
+  const picture = new OffscreenCanvas(64, 64);
   const context = picture.getContext('2d', { alpha: false });
   context.fillStyle = 'rgb(255, 102, 0)';
   context.fillRect(0, 0, 32, 32);
 
   const canvas = new OffscreenCanvas(1, 1);
-  const renderer = globalThis.pipeline.createVideoRenderer({ video: picture, canvas, shouldFlipX });
+  const renderer = globalThis.pipeline.createVideoRenderer({
+    getImage: () => picture,
+    aspectRatio: 1,
+    canvas,
+    shouldFlipX,
+  });
   renderer.drawPreview();
   return Array.from(renderer[methodName](...parameters), (value) => Number(value.toFixed(2)));
 }

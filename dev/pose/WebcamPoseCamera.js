@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { startFrameLoop } from '../../src/services/pose/startFrameLoop';
-import { createVideoRenderer } from './createVideoRenderer';
+import { createVideoRenderer, describeVideo } from './createVideoRenderer';
 
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
@@ -20,7 +20,11 @@ async function trackWebcam({ canvas, facing, signal, ...loopOptions }) {
   await video.play();
   canvas.width = canvas.clientWidth;
   canvas.height = canvas.clientHeight;
-  const renderer = createVideoRenderer({ video, canvas, shouldFlipX: isFrontCamera });
+  const renderer = createVideoRenderer({
+    ...describeVideo(video),
+    canvas,
+    shouldFlipX: isFrontCamera,
+  });
   callOnAbort(signal, startFrameLoop({ renderer, ...loopOptions }));
 }
 

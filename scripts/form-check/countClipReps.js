@@ -1,35 +1,44 @@
+import times from 'lodash/times';
+import { ALL_FORMATS, BlobSource, CanvasSink, Input } from 'mediabunny';
 import { createVideoRenderer } from '../../dev/pose/createVideoRenderer';
 import { createRepCounter } from '../../src/features/form-check/utils/createRepCounter';
 import { createPoseTracker } from '../../src/services/pose/utils/createPoseTracker';
 import { loadPageModels } from './loadPageModels';
 
-/** Assigns `properties` to `video`, and waits for the event that they cause. */
-function updateVideo(video, properties, eventName) {
-  return new Promise((resolve, reject) => {
-    video.addEventListener(eventName, resolve, { once: true });
-    video.onerror = () => reject(new Error(`Cannot decode ${video.src}: ${video.error.message}`));
-    Object.assign(video, properties);
-  });
+async function openVideoTrack(url) {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`Expected status 200 for ${url}, received ${response.status}`);
+  const source = new BlobSource(await response.blob());
+  return new Input({ source, formats: ALL_FORMATS }).getPrimaryVideoTrack();
+}
+
+/** Yields `{ canvas }` with the frame at the middle of each interval of 1 / `fps` seconds. */
+async function* decodeFrames(track, fps) {
+  const frameCount = Math.round((await track.computeDuration()) * fps);
+  const timestampsSec = times(frameCount, (index) => (index + 0.5) / fps);
+  yield* new CanvasSink(track, { poolSize: 1 }).canvasesAtTimestamps(timestampsSec);
 }
 
 /** Feeds the video at `url` through the tracker and the counter, one frame at a time. */
 export async function countClipReps({ url, liftId, fps, shouldFlipX }) {
-  const video = document.createElement('video');
-  await updateVideo(video, { preload: 'auto', src: url }, 'loadeddata');
-  const seekToFrame = (index) => updateVideo(video, { currentTime: (index + 0.5) / fps }, 'seeked');
-
-  const renderer = createVideoRenderer({ video, canvas: new OffscreenCanvas(1, 1), shouldFlipX });
+  const track = await openVideoTrack(url);
+  let currentImage = null;
+  const renderer = createVideoRenderer({
+    getImage: () => currentImage,
+    aspectRatio: track.displayWidth / track.displayHeight,
+    canvas: new OffscreenCanvas(1, 1),
+    shouldFlipX,
+  });
   const { processFrame, target } = createRepCounter(liftId);
   const tracker = createPoseTracker({ ...renderer, models: await loadPageModels(), target });
 
   let repCount = 0;
-  await seekToFrame(0);
-  for (let index = 0; index < Math.round(video.duration * fps); index += 1) {
+  let frameIndex = 0;
+  for await (const { canvas } of decodeFrames(track, fps)) {
+    currentImage = canvas;
     renderer.drawPreview();
-    // The texture holds this frame, so the next one can be decoded during inference.
-    const nextSeek = seekToFrame(index + 1);
-    repCount = processFrame(await tracker.trackFrame((1000 * index) / fps)).reps.length;
-    await nextSeek;
+    repCount = processFrame(await tracker.trackFrame((1000 * frameIndex) / fps)).reps.length;
+    frameIndex += 1;
   }
   return repCount;
 }

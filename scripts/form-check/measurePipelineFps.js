@@ -1,4 +1,4 @@
-import { createVideoRenderer } from '../../dev/pose/createVideoRenderer';
+import { createVideoRenderer, describeVideo } from '../../dev/pose/createVideoRenderer';
 import { loadPageModels } from './loadPageModels';
 import { timeSquatSet } from './timeSquatSet';
 
@@ -8,6 +8,9 @@ export async function measurePipelineFps() {
   video.srcObject = await navigator.mediaDevices.getUserMedia({ video: true });
   await video.play();
 
-  const renderer = createVideoRenderer({ video, canvas: new OffscreenCanvas(1, 1) });
+  const renderer = createVideoRenderer({
+    ...describeVideo(video),
+    canvas: new OffscreenCanvas(1, 1),
+  });
   return 1000 / (await timeSquatSet({ renderer, models: await loadPageModels() }));
 }
