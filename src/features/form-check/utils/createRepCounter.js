@@ -101,9 +101,9 @@ export function createRepCounter(liftId) {
   /** Tells the tracker whom to follow. From the first rep on, it stays with that person. */
   const target = {
     liftId,
-    isTorsoStationary: lift.isTorsoStationary,
+    isLying: lift.isLying,
     isLocked: () => repLog.getReps().length > 0,
-    isInPosture: (pose) => lift.isInPosture(mergeSides(pose)),
+    isInPosture: (pose) => (lift.isPlausible ?? lift.isInPosture)(mergeSides(pose)),
   };
 
   return { processFrame, target };

@@ -30,11 +30,12 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property range The standard: progress is 0 at elevation `from` of `chain`, and 1 at `to`.
  * @property [minProgress] The progress that a rep must reach.
  * @property isInPosture Holds throughout a rep. Other frames are not counted.
+ * @property [isPlausible] A stricter `isInPosture`. Where it fails, the tracker tries another crop.
  * @property [isInKeyPosture] Holds at some point while the load rises.
  * @property base The `joint` that stays within `maxDriftM` of its place while the load rises.
  * @property limb The limb that must be in the frame: 'leg' or 'arm'.
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
- * @property [isTorsoStationary] A bench holds the torso, so the tracker can reuse an earlier crop.
+ * @property [isLying] A bench holds the torso, so the tracker can reuse an earlier crop.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
  * @property [canPlatesHideBody] The movement in the picture is counted as well as the pose.
  * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
@@ -87,7 +88,9 @@ export const LIFTS = {
     isInPosture: (joints) => isLeaning(joints) && !hasHangingArms(joints),
     base: { joint: 'shoulder', maxDriftM: { x: 0.25, y: 0.25 } },
     limb: 'arm',
-    isTorsoStationary: true,
+    isPlausible: (joints) =>
+      measureElevation(joints, TORSO) < 0.85 && measureElevation(joints, FOREARM) > 0.3,
+    isLying: true,
     canPlatesHideBody: true,
     isSideViewRequired: true,
   },

@@ -7,6 +7,8 @@ import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
 
 const MIN_RELIABLE_PRESENCE = 0.95;
+const LYING_ROTATION = 1.4;
+const LYING_REGION_SCALE = 1.2;
 const REGION_TIMEOUT_MS = 500;
 const SEARCH_INTERVAL_MS = 1000;
 const SWITCH_SCORE_RATIO = 1.25;
@@ -21,6 +23,7 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
   const outerRegion = getCenteredRegion(aspectRatio, Math.max(aspectRatio, 1));
   const analyzePicture = createPictureAnalyzer({ readLuminance, aspectRatio });
   const filterRegion = createStableRegionFilter();
+  let headSide = -1;
   let stableRegion = null;
   let trackedRegion = null;
   let trackedMs = -Infinity;
@@ -53,12 +56,19 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
     return size * centrality * (isReliable(estimate) ? 1 : UNRELIABLE_SCORE_WEIGHT);
   }
 
+  /** In an upright crop the model reads a lying person as seated. The head is on either side. */
+  function guessLyingRegion() {
+    headSide = -headSide;
+    const size = LYING_REGION_SCALE * trackedRegion.size;
+    return { ...trackedRegion, size, rotation: headSide * LYING_ROTATION };
+  }
+
   /** A stationary torso is still in `stableRegion`, wherever wrong poses have moved the crop. */
   async function estimateTrackedPose() {
     const estimate = await estimatePose(trackedRegion);
-    if (!stableRegion || isReliable(estimate)) return estimate;
+    if (!target.isLying || isReliable(estimate)) return estimate;
 
-    const fallbackEstimate = await estimatePose(stableRegion);
+    const fallbackEstimate = await estimatePose(stableRegion ?? guessLyingRegion());
     return isReliable(fallbackEstimate) ? fallbackEstimate : estimate;
   }
 
@@ -103,7 +113,7 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
     } else if (timestampMs - trackedMs > REGION_TIMEOUT_MS) {
       trackedRegion = null;
     }
-    if (target.isTorsoStationary)
+    if (target.isLying)
       stableRegion = filterRegion(isReliable(estimate) ? estimate.region : null, timestampMs);
     const { pose = null, presence = 0 } = estimate ?? {};
     return { ...picture, timestampMs, aspectRatio, pose, presence };

@@ -21,6 +21,7 @@ const hasHandsUp = ({ left }) => left.wrist.y < left.shoulder.y - 0.1;
 function setUpTracker(target) {
   const { setPoses, ...scene } = createFakePoseModels();
   const runDetector = jest.spyOn(scene.models, 'runDetector');
+  const readFrameRegion = jest.spyOn(scene, 'readFrameRegion');
   const tracker = createPoseTracker({
     ...scene,
     aspectRatio: 1.5,
@@ -32,7 +33,7 @@ function setUpTracker(target) {
     return (await tracker.trackFrame(timestampMs)).pose;
   }
 
-  return { trackPoses, runDetector };
+  return { trackPoses, runDetector, readFrameRegion };
 }
 
 test('reports no pose in an empty room', async () => {
@@ -94,6 +95,17 @@ test('does not take a bystander for a locked lifter who is briefly hidden', asyn
   expect(await trackPoses([BYSTANDER], 300)).toBeNull();
 });
 
+test('tries a crop lying on each side while the pose is not that of a bench press', async () => {
+  const { trackPoses, readFrameRegion } = setUpTracker({ isLying: true, isInPosture: hasHandsUp });
+  for (const timestampMs of [0, 100]) await trackPoses([LIFTER], timestampMs);
+  readFrameRegion.mockClear();
+
+  for (const timestampMs of [200, 300]) await trackPoses([LIFTER], timestampMs);
+
+  const rotations = readFrameRegion.mock.calls.map(([{ rotation }]) => rotation);
+  expect(rotations).toEqual(expect.arrayContaining([-1.4, 1.4]));
+});
+
 describe('after wrong poses have moved the crop off the lifter', () => {
   const lifter = buildPerson({ hipX: 0.75, liftId: 'bench-press' });
 
@@ -106,7 +118,7 @@ describe('after wrong poses have moved the crop off the lifter', () => {
   }
 
   test('finds a stationary torso in its earlier crop', async () => {
-    const trackPoses = await setUpDriftedTracker({ isTorsoStationary: true });
+    const trackPoses = await setUpDriftedTracker({ isLying: true });
 
     const pose = await trackPoses([lifter], 2300);
 
@@ -114,7 +126,7 @@ describe('after wrong poses have moved the crop off the lifter', () => {
   });
 
   test('does not reuse the earlier crop of a torso that moves', async () => {
-    const trackPoses = await setUpDriftedTracker({ isTorsoStationary: false });
+    const trackPoses = await setUpDriftedTracker({ isLying: false });
 
     expect(await trackPoses([lifter], 2300)).toBeNull();
   });
