@@ -7,6 +7,7 @@ import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
 
 const MIN_RELIABLE_PRESENCE = 0.95;
+const MAX_LYING_HIP_Y = 0.9;
 const LYING_ROTATION = 1.4;
 const LYING_REGION_SCALE = 1.2;
 const REGION_TIMEOUT_MS = 500;
@@ -66,7 +67,9 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
   /** A stationary torso is still in `stableRegion`, wherever wrong poses have moved the crop. */
   async function estimateTrackedPose() {
     const estimate = await estimatePose(trackedRegion);
-    if (!target.isLying || isReliable(estimate)) return estimate;
+    // A crop on its side would also turn the head and shoulders of someone at the phone into a body.
+    const areHipsInFrame = trackedRegion.y <= MAX_LYING_HIP_Y;
+    if (!target.isLying || !areHipsInFrame || isReliable(estimate)) return estimate;
 
     const fallbackEstimate = await estimatePose(stableRegion ?? guessLyingRegion());
     return isReliable(fallbackEstimate) ? fallbackEstimate : estimate;

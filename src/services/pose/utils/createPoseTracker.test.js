@@ -95,15 +95,26 @@ test('does not take a bystander for a locked lifter who is briefly hidden', asyn
   expect(await trackPoses([BYSTANDER], 300)).toBeNull();
 });
 
-test('tries a crop lying on each side while the pose is not that of a bench press', async () => {
-  const { trackPoses, readFrameRegion } = setUpTracker({ isLying: true, isInPosture: hasHandsUp });
-  for (const timestampMs of [0, 100]) await trackPoses([LIFTER], timestampMs);
-  readFrameRegion.mockClear();
+describe('while the pose is not that of a bench press', () => {
+  async function listLyingRotations(person) {
+    const { trackPoses, readFrameRegion } = setUpTracker({
+      isLying: true,
+      isInPosture: hasHandsUp,
+    });
+    for (const timestampMs of [0, 100, 200]) await trackPoses([person], timestampMs);
+    const rotations = readFrameRegion.mock.calls.map(([{ rotation }]) => rotation);
+    return rotations.filter((rotation) => Math.abs(rotation) > 1);
+  }
 
-  for (const timestampMs of [200, 300]) await trackPoses([LIFTER], timestampMs);
+  test('tries a crop lying on each side', async () => {
+    expect(await listLyingRotations(LIFTER)).toEqual([1.4, -1.4]);
+  });
 
-  const rotations = readFrameRegion.mock.calls.map(([{ rotation }]) => rotation);
-  expect(rotations).toEqual(expect.arrayContaining([-1.4, 1.4]));
+  test('tries no lying crop for someone whose hips are below the frame', async () => {
+    const closePerson = mapJoints(LIFTER, ({ y }) => ({ y: y + 0.6 }));
+
+    expect(await listLyingRotations(closePerson)).toEqual([]);
+  });
 });
 
 describe('after wrong poses have moved the crop off the lifter', () => {
