@@ -94,6 +94,14 @@ describe('movements that are not reps', () => {
     expect(countFrames('squat', frames).reps).toEqual([]);
   });
 
+  test('ignores legs that bend while the shoulders keep their place in the picture', () => {
+    const frames = changeJoints(buildThreeReps('squat'), ({ name }) =>
+      name === 'shoulder' ? { y: 0.4 } : {},
+    );
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
+  });
+
   test('ignores squatting while the feet travel', () => {
     const frames = changeJoints(buildThreeReps('squat'), ({ timestampMs, joint }) => ({
       x: joint.x - 0.3 + (timestampMs % 2000) / 3300,

@@ -7,6 +7,7 @@ const FULL_PROGRESS = 0.95;
 const PEAK_DELAY_MS = 200;
 const MAX_UNRACK_TRAVEL_RATIO = 1.5;
 const MIN_UNRACK_DURATION_MS = 2000;
+const MIN_SHOULDER_RISE_M = 0.06;
 
 /** Getting under a racked bar is a shallow dip, a pause to brace, and a short lift. */
 function isUnracking(lift, { lifting, lowering }) {
@@ -43,6 +44,11 @@ export function hasStationaryBase({ base: { joint, maxDriftM } }, { movingSample
   return ['x', 'y'].every((axis) => measureDriftM(movingSamples, joint, axis) <= maxDriftM[axis]);
 }
 
+/** The model invents legs behind a bench or a box, and can bend them while the body stays put. */
+function hasRaisedShoulders({ limb }, { movingSamples }) {
+  return limb !== 'leg' || measureDriftM(movingSamples, 'shoulder', 'y') >= MIN_SHOULDER_RISE_M;
+}
+
 export function isPoseRep(lift, candidate, timestampMs) {
   const isComplete =
     lift.startPosition === 'top'
@@ -52,6 +58,7 @@ export function isPoseRep(lift, candidate, timestampMs) {
     isComplete &&
     hasReachedMinProgress(lift, candidate.lifting) &&
     hasPassedKeyPosture(lift, candidate.lifting) &&
+    hasRaisedShoulders(lift, candidate.lifting) &&
     hasStationaryBase(lift, candidate.lifting)
   );
 }
