@@ -5,9 +5,10 @@ export function createPoseSampler() {
   const filterHeight = createSignalFilter();
   const filterProgress = createSignalFilter();
 
-  return function createSample({ timestampMs }, measurement) {
+  return function createSample({ timestampMs, presence }, measurement) {
     return {
       ...measurement,
+      presence,
       timestampMs,
       heightM: filterHeight(measurement.heightM, timestampMs),
       progress: filterProgress(measurement.progress, timestampMs),

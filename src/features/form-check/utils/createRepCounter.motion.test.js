@@ -40,6 +40,14 @@ describe('when a plate hides the lifter', () => {
     expect(countFrames('squat', buildHiddenSet('squat')).reps[0].romPct).toBeNull();
   });
 
+  test('reports no range of motion from an uncertain pose that follows the plate', () => {
+    const frames = overrideBetween(addPlateMotion(buildThreeReps('squat')), 0, Infinity, {
+      presence: 0.8,
+    });
+
+    expect(countFrames('squat', frames).reps[0].romPct).toBeNull();
+  });
+
   test('keeps a rep in which the model loses the lifter for over a second', () => {
     const frames = overrideBetween(addPlateMotion(buildThreeReps('squat')), 3400, 4500, {
       pose: null,

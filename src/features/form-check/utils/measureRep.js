@@ -1,15 +1,20 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
+import meanBy from 'lodash/meanBy';
 import { roundTo } from '../../../shared/utils/numbers';
 import { calculateMedian } from '../../../shared/utils/signalMath';
 import { listRepStrokes } from './findCandidate';
 
+const MIN_MEASURABLE_PRESENCE = 0.96;
 const MIN_MEASURABLE_VISIBILITY = 0.6;
 const MIN_SIDE_VIEW_ANGLE_DEG = 20;
 
-function canMeasureRange(lift, samples) {
+/** Behind a plate the model still reports visible joints, but its `presence` wavers. */
+function canMeasureRange(lift, candidate) {
+  const samples = listRepStrokes(lift, candidate).flatMap(({ movingSamples }) => movingSamples);
   const getMedian = (field) => calculateMedian(samples.map((sample) => sample[field]));
   return (
+    meanBy(samples, 'presence') >= MIN_MEASURABLE_PRESENCE &&
     getMedian('visibility') >= MIN_MEASURABLE_VISIBILITY &&
     (!lift.isSideViewRequired || getMedian('viewAngleDeg') >= MIN_SIDE_VIEW_ANGLE_DEG)
   );
@@ -30,7 +35,7 @@ const measureLiftingSpeed = ({ lifting }) => roundTo(lifting.travelM / lifting.d
 export function measureRep(lift, candidates) {
   const { pose, motion } = candidates;
   const { lifting, lowering } = motion ?? pose;
-  const hasRange = pose && canMeasureRange(lift, pose.lifting.movingSamples);
+  const hasRange = pose && canMeasureRange(lift, pose);
   return {
     romPct: hasRange ? measureRomPct(lift, pose) : null,
     loweringSec: lowering && roundTo(lowering.durationSec, 1),
