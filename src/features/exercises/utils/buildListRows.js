@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
@@ -19,7 +20,10 @@ export function buildResultRows(exercises) {
   return buildSection('Best matches', exercises);
 }
 
-/** Returns the list rows without a query: `swaps`, own exercises, staples, then A to Z. */
+/**
+ * Returns the list rows without a query: `swaps`, own exercises, staples, then A to Z. Only A to Z
+ * repeats an exercise.
+ */
 export function buildBrowseRows(exercises, swaps) {
   const [customExercises, catalogExercises] = partition(exercises, 'isCustom');
   const staples = catalogExercises.filter(({ popularity }) => popularity === STAPLE_POPULARITY);
@@ -28,9 +32,9 @@ export function buildBrowseRows(exercises, swaps) {
     ...buildSection('Suggested swaps', swaps),
     ...buildSection(
       'Your exercises',
-      sortBy(customExercises, ({ name }) => name.toLowerCase()),
+      sortBy(differenceBy(customExercises, swaps, 'id'), ({ name }) => name.toLowerCase()),
     ),
-    ...buildSection('Popular', staples),
+    ...buildSection('Popular', differenceBy(staples, swaps, 'id')),
     ...Object.entries(exercisesByInitial).flatMap(([title, group]) => buildSection(title, group)),
   ];
 }
