@@ -8,8 +8,11 @@ import { describePersonalRecord, formatSet, toSetDraft } from '../../sessions';
 import { useWorkoutStore } from '../hooks/useWorkoutStore';
 import { reopenSet, selectSet } from '../utils/setTransitions';
 
-/** The set that was just logged, with any record that it broke. A tap opens it for correction. */
-export function CompletedSetBanner({ resolvedSet, isCompact }) {
+/**
+ * The set that was logged last, with any record that it broke. A tap opens it for correction.
+ * `isNew` is false for a set logged before the screen opened, whose record was announced then.
+ */
+export function CompletedSetBanner({ resolvedSet, isNew, isCompact }) {
   const { applyTransition } = useWorkoutStore();
   const { set, exercise, units, fields, records } = resolvedSet;
   const setText = formatSet(set.values, exercise, units);
@@ -17,10 +20,10 @@ export function CompletedSetBanner({ resolvedSet, isCompact }) {
   const recordLabel = record && describePersonalRecord(record, units).label;
 
   useEffect(() => {
-    if (!recordLabel) return;
+    if (!isNew || !recordLabel) return;
     playHaptic('success');
     AccessibilityInfo.announceForAccessibility(`New record. ${recordLabel}`);
-  }, [set.id, recordLabel]);
+  }, [set.id, isNew, recordLabel]);
 
   return (
     <Row gap="none" style={styles.banner}>

@@ -1,5 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { memo, useDeferredValue, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { EmptyState } from '../../../shared/components';
 import { useWorkoutLayout } from '../hooks/useWorkoutLayout';
 import { useWorkout } from '../hooks/useWorkoutStore';
@@ -19,6 +19,7 @@ const WorkoutSections = memo(function WorkoutSections({
   onOpenSheet,
 }) {
   const { checklistRowCount, isCompact } = useWorkoutLayout();
+  const [mountedAtMs] = useState(Date.now);
 
   if (workout.items.length === 0) {
     return (
@@ -46,7 +47,13 @@ const WorkoutSections = memo(function WorkoutSections({
   return (
     <>
       {!isCompact && checklist}
-      {announcedSet && <CompletedSetBanner resolvedSet={announcedSet} isCompact={isCompact} />}
+      {announcedSet && (
+        <CompletedSetBanner
+          resolvedSet={announcedSet}
+          isNew={announcedSet.set.completedAtMs >= mountedAtMs}
+          isCompact={isCompact}
+        />
+      )}
       <WorkoutStage
         workout={workout}
         resolvedSet={resolveSet(workout, workout.currentSetId, context)}

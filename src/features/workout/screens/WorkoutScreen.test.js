@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { buildCheckIn } from '../../../../test/readinessFactories';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
@@ -100,11 +100,24 @@ test('logs an RPE set with a screen reader', async () => {
 });
 
 test('announces a record as it happens', async () => {
+  const announceText = AccessibilityInfo.announceForAccessibility.mockClear();
   await startWorkout();
 
   await pressButton('Done');
 
   expect(screen.getByText('Heaviest yet')).toBeOnTheScreen();
+  expect(announceText).toHaveBeenCalledWith('New record. Heaviest yet');
+});
+
+test('does not announce a record again in a restored workout', async () => {
+  const announceText = AccessibilityInfo.announceForAccessibility.mockClear();
+  const activeWorkout = completeCurrentSet(buildWorkout([SQUAT_ITEM]), Date.now() - 1000);
+  const records = { ...HISTORY, setEntries: [buildSet({ weightKg: 90 })] };
+
+  await renderStartScreen({ records, localValues: { activeWorkout } });
+
+  await screen.findByText('Heaviest yet');
+  expect(announceText).not.toHaveBeenCalled();
 });
 
 test("schedules the alert after the program item's rest", async () => {
