@@ -19,9 +19,11 @@ function readFromPicture({ methodName, parameters, shouldFlipX }) {
 }
 
 const FRAME_REGION = { x: 0.5, y: 0.5, size: 1, rotation: 0 };
+const ORANGE = [255, 102, 0, 255];
+const BLACK = [0, 0, 0, 255];
 
 let pipelinePage;
-const readTensor = (options) => pipelinePage.page.evaluate(readFromPicture, options);
+const readValues = (options) => pipelinePage.page.evaluate(readFromPicture, options);
 
 test.describe.configure({ mode: 'default' });
 
@@ -32,27 +34,27 @@ test.beforeAll(async () => {
 
 test.afterAll(() => pipelinePage.closePage());
 
-test('the shaders return a region as normalized RGB floats, top row first', async () => {
-  const tensor = await readTensor({
+test('the shaders return a region as RGBA bytes, top row first', async () => {
+  const pixels = await readValues({
     methodName: 'readFrameRegion',
-    parameters: [FRAME_REGION, 2, -1],
+    parameters: [FRAME_REGION, 2],
   });
 
-  expect(tensor).toEqual([1, -0.2, -1, ...Array(9).fill(-1)]);
+  expect(pixels).toEqual([...ORANGE, ...BLACK, ...BLACK, ...BLACK]);
 });
 
 test('the shaders mirror a region', async () => {
-  const tensor = await readTensor({
+  const pixels = await readValues({
     methodName: 'readFrameRegion',
-    parameters: [FRAME_REGION, 2, 0],
+    parameters: [FRAME_REGION, 2],
     shouldFlipX: true,
   });
 
-  expect(tensor.slice(0, 6)).toEqual([0, 0, 0, 1, 0.4, 0]);
+  expect(pixels).toEqual([...BLACK, ...ORANGE, ...BLACK, ...BLACK]);
 });
 
 test('the shaders return the luminance grid, top row first', async () => {
-  const grid = await readTensor({ methodName: 'readLuminance', parameters: [] });
+  const grid = await readValues({ methodName: 'readLuminance', parameters: [] });
 
   expect([grid[0], grid[31], grid.at(-32)]).toEqual([0.47, 0, 0]);
 });

@@ -30,7 +30,7 @@ export function createFakePoseModels() {
 
   function readFrameRegion(nextRegion, sizePx) {
     region = nextRegion;
-    inputsBySize[sizePx] ??= new Float32Array(3 * sizePx ** 2).fill(0.5);
+    inputsBySize[sizePx] ??= new Uint8Array(4 * sizePx ** 2);
     return inputsBySize[sizePx];
   }
 

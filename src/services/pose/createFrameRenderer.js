@@ -3,15 +3,12 @@ import {
   bindCoveringTriangle,
   createProgram,
   createRenderTarget,
-  createTensorTarget,
   drawTexture,
-  readTensor,
+  readTarget,
 } from './glResources';
-import { AREA_SHADER, LUMINANCE_SHADER, TENSOR_SHADER } from './shaders';
+import { AREA_SHADER, LUMINANCE_SHADER } from './shaders';
 import { LUMINANCE_GRID } from './utils/matchBlocks';
 import { createRegionProjection } from './utils/regions';
-
-const CHANNEL_COUNT = 3;
 
 /**
  * Draws the preview and the model inputs from the camera's `texture`. `shouldFlipX` applies to
@@ -20,13 +17,9 @@ const CHANNEL_COUNT = 3;
 export function createFrameRenderer(gl, { texture, aspectRatio, shouldFlipX }) {
   const { columnCount, rowCount } = LUMINANCE_GRID;
   const areaProgram = createProgram(gl, AREA_SHADER);
-  const tensorProgram = createProgram(gl, TENSOR_SHADER);
   const luminanceProgram = createProgram(gl, LUMINANCE_SHADER);
-  const luminanceTarget = createTensorTarget(gl, columnCount, rowCount);
-  const getRegionTargets = memoize((sizePx) => ({
-    cropTarget: createRenderTarget(gl, sizePx, sizePx),
-    tensorTarget: createTensorTarget(gl, CHANNEL_COUNT * sizePx, sizePx),
-  }));
+  const luminanceTarget = createRenderTarget(gl, columnCount, rowCount);
+  const getRegionTarget = memoize((sizePx) => createRenderTarget(gl, sizePx, sizePx));
   bindCoveringTriangle(gl);
   // Dithering would alter the bytes of the packed floats.
   gl.disable(gl.DITHER);
@@ -57,16 +50,12 @@ export function createFrameRenderer(gl, { texture, aspectRatio, shouldFlipX }) {
     }));
   }
 
-  /** Returns `region` as RGB floats from `normalizationMin` to 1. The array is reused. */
-  function readFrameRegion(region, sizePx, normalizationMin) {
-    const { cropTarget, tensorTarget } = getRegionTargets(sizePx);
+  /** Returns `region` as RGBA bytes, the input of the models. The array is reused. */
+  function readFrameRegion(region, sizePx) {
+    const target = getRegionTarget(sizePx);
     gl.useProgram(areaProgram.program);
-    drawArea(areaProgram, cropTarget, createRegionProjection(region));
-
-    gl.useProgram(tensorProgram.program);
-    gl.uniform1f(tensorProgram.getUniform('normalizationMin'), normalizationMin);
-    drawTexture(gl, cropTarget.texture, tensorTarget);
-    return readTensor(gl, tensorTarget);
+    drawArea(areaProgram, target, createRegionProjection(region));
+    return readTarget(gl, target);
   }
 
   /** Returns the whole frame as a LUMINANCE_GRID. The array is reused. */
@@ -74,7 +63,7 @@ export function createFrameRenderer(gl, { texture, aspectRatio, shouldFlipX }) {
     gl.useProgram(luminanceProgram.program);
     gl.uniform2f(luminanceProgram.getUniform('cellSize'), 1 / columnCount, 1 / rowCount);
     drawArea(luminanceProgram, luminanceTarget, (x, y) => ({ x: x * aspectRatio, y }));
-    return readTensor(gl, luminanceTarget);
+    return new Float32Array(readTarget(gl, luminanceTarget).buffer);
   }
 
   return { aspectRatio, drawPreview, readFrameRegion, readLuminance };

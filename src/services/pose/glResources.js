@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 import { VERTEX_SHADER } from './shaders';
 
 const COVERING_TRIANGLE = [0, 0, 2, 0, 0, 2];
+const BYTES_PER_PIXEL = 4;
 
 export function createProgram(gl, fragmentSource) {
   const program = gl.createProgram();
@@ -22,6 +23,7 @@ export function createProgram(gl, fragmentSource) {
   return { program, getUniform: memoize((name) => gl.getUniformLocation(program, name)) };
 }
 
+/** Returns an RGBA8 render target, with the `pixels` array that readTarget fills. */
 export function createRenderTarget(gl, width, height) {
   const texture = gl.createTexture();
   gl.bindTexture(gl.TEXTURE_2D, texture);
@@ -29,12 +31,7 @@ export function createRenderTarget(gl, width, height) {
   const framebuffer = gl.createFramebuffer();
   gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer);
   gl.framebufferTexture2D(gl.FRAMEBUFFER, gl.COLOR_ATTACHMENT0, gl.TEXTURE_2D, texture, 0);
-  return { texture, framebuffer, width, height };
-}
-
-/** Returns a render target with one texel for each float of its `tensor`. */
-export function createTensorTarget(gl, width, height) {
-  return { ...createRenderTarget(gl, width, height), tensor: new Float32Array(width * height) };
+  return { framebuffer, width, height, pixels: new Uint8Array(BYTES_PER_PIXEL * width * height) };
 }
 
 export function bindCoveringTriangle(gl) {
@@ -56,8 +53,8 @@ export function drawTexture(gl, sourceTexture, { framebuffer, width, height }) {
   gl.drawArrays(gl.TRIANGLES, 0, COVERING_TRIANGLE.length / 2);
 }
 
-/** Returns the `tensor` of the target that was drawn last. The array is reused. */
-export function readTensor(gl, { tensor, width, height }) {
-  gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, new Uint8Array(tensor.buffer));
-  return tensor;
+/** Returns the `pixels` of the target that was drawn last. The array is reused. */
+export function readTarget(gl, { pixels, width, height }) {
+  gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
+  return pixels;
 }

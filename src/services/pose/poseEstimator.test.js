@@ -37,7 +37,7 @@ function createFakeModel(sizePx) {
   const outputs = outputLengths.map((length) => new Float32Array(length));
   outputs[1][0] = 1;
   return {
-    inputs: [{ name: 'input_1', dataType: 'float32', shape: [1, sizePx, sizePx, 3] }],
+    inputs: [{ name: 'rgba_bytes', dataType: 'uint8', shape: [1, sizePx, sizePx, 4] }],
     run: jest.fn(async ([input]) => {
       if (ArrayBuffer.isView(input)) throw new Error('Object is not an ArrayBuffer');
       await new Promise((resolve) => setTimeout(resolve, 100));
@@ -96,7 +96,7 @@ test('loads both models from local files for the CPU', async () => {
 test('rejects an input of the wrong size', async () => {
   const { runLandmarks } = await poseEstimator.loadModels();
 
-  await expect(runLandmarks(new Float32Array(3))).rejects.toThrow('must be 196608, received 3');
+  await expect(runLandmarks(new Uint8Array(3))).rejects.toThrow('must be 262144, received 3');
 });
 
 test('delivers poses from the camera texture', async () => {

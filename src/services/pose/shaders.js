@@ -25,8 +25,8 @@ vec3 sampleArea(vec2 point) {
   return texture(source, texturePoint).rgb * float(texturePoint == clamp(texturePoint, 0.0, 1.0));
 }`;
 
-// An RGBA8 texel holds the bytes of one float32. readPixels therefore returns a finished tensor,
-// and no JavaScript runs per pixel.
+// An RGBA8 texel holds the bytes of one float32. readPixels therefore returns finished floats,
+// and no JavaScript converts them.
 const ENCODE_FLOAT_SOURCE = `
 vec4 encodeFloat(float value) {
   uint bits = floatBitsToUint(value);
@@ -36,18 +36,6 @@ vec4 encodeFloat(float value) {
 export const AREA_SHADER = `${FRAGMENT_HEADER}${SAMPLE_AREA_SOURCE}
 void main() {
   color = vec4(sampleArea(targetPoint), 1.0);
-}`;
-
-// Each pixel of the source becomes three texels: red, green and blue.
-export const TENSOR_SHADER = `${FRAGMENT_HEADER}${ENCODE_FLOAT_SOURCE}
-uniform float normalizationMin;
-
-void main() {
-  ivec2 texel = ivec2(gl_FragCoord.xy);
-  int column = int(gl_FragCoord.x / 3.0);
-  vec3 pixel = texelFetch(source, ivec2(column, texel.y), 0).rgb;
-  vec3 channelMask = vec3(equal(ivec3(texel.x - 3 * column), ivec3(0, 1, 2)));
-  color = encodeFloat(mix(normalizationMin, 1.0, dot(pixel, channelMask)));
 }`;
 
 // A cell covers many of the camera's pixels, so it is the mean of 3×3 samples.

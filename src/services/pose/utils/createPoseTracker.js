@@ -2,8 +2,8 @@ import maxBy from 'lodash/maxBy';
 import partition from 'lodash/partition';
 import { createPictureAnalyzer } from './createPictureAnalyzer';
 import { createStableRegionFilter } from './createStableRegionFilter';
-import { decodeDetections, DETECTOR_INPUT } from './decodeDetections';
-import { decodeLandmarks, LANDMARK_INPUT } from './decodeLandmarks';
+import { decodeDetections, DETECTOR_INPUT_SIZE_PX } from './decodeDetections';
+import { decodeLandmarks, LANDMARK_INPUT_SIZE_PX } from './decodeLandmarks';
 import { getCenteredRegion, isSamePerson } from './regions';
 
 const MIN_RELIABLE_PRESENCE = 0.95;
@@ -16,8 +16,8 @@ const SWITCH_SCORE_RATIO = 1.25;
 const UNRELIABLE_SCORE_WEIGHT = 0.4;
 
 /**
- * Follows one person through the frames that `readFrameRegion(region, sizePx, normalizationMin)`
- * supplies. Until `target.isLocked()`, it moves to whoever is larger, nearer the centre and
+ * Follows one person through the frames that `readFrameRegion(region, sizePx)` supplies.
+ * Until `target.isLocked()`, it moves to whoever is larger, nearer the centre and
  * `target.isInPosture(pose)`. `readLuminance()` supplies the whole frame as a LUMINANCE_GRID.
  */
 export function createPoseTracker({ readFrameRegion, readLuminance, models, aspectRatio, target }) {
@@ -30,16 +30,15 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
   let trackedMs = -Infinity;
   let searchMs = -Infinity;
 
-  function readInput(region, { sizePx, normalizationMin }) {
-    return readFrameRegion(region, sizePx, normalizationMin);
-  }
-
   async function estimatePose(region) {
-    return decodeLandmarks(await models.runLandmarks(readInput(region, LANDMARK_INPUT)), region);
+    return decodeLandmarks(
+      await models.runLandmarks(readFrameRegion(region, LANDMARK_INPUT_SIZE_PX)),
+      region,
+    );
   }
 
   async function detectPeople() {
-    const outputs = await models.runDetector(readInput(outerRegion, DETECTOR_INPUT));
+    const outputs = await models.runDetector(readFrameRegion(outerRegion, DETECTOR_INPUT_SIZE_PX));
     return decodeDetections(outputs, outerRegion);
   }
 

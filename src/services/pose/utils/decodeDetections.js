@@ -1,6 +1,6 @@
 import { createRegionProjection, getBodyRegion } from './regions';
 
-export const DETECTOR_INPUT = { sizePx: 224, normalizationMin: -1 };
+export const DETECTOR_INPUT_SIZE_PX = 224;
 
 const ANCHOR_GRIDS = [
   { cellsPerSide: 28, anchorsPerCell: 2 },
@@ -35,8 +35,8 @@ export function decodeDetections([boxes, scoreLogits], inputRegion) {
     const anchor = getAnchor(anchorIndex);
     const offset = anchorIndex * VALUES_PER_BOX + valueOffset;
     return projectToFrame(
-      anchor.x + boxes[offset] / DETECTOR_INPUT.sizePx,
-      anchor.y + boxes[offset + 1] / DETECTOR_INPUT.sizePx,
+      anchor.x + boxes[offset] / DETECTOR_INPUT_SIZE_PX,
+      anchor.y + boxes[offset + 1] / DETECTOR_INPUT_SIZE_PX,
     );
   }
 

@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import { measureDistance } from '../../../shared/utils/signalMath';
 import { createRegionProjection, getBodyRegion } from './regions';
 
-export const LANDMARK_INPUT = { sizePx: 256, normalizationMin: 0 };
+export const LANDMARK_INPUT_SIZE_PX = 256;
 
 /** BlazePose's index of each joint that the app uses. */
 export const LANDMARK_INDEXES = {
@@ -36,8 +36,8 @@ export function decodeLandmarks([landmarks, [presence], worldLandmarks], inputRe
   function decodePoint(index) {
     const offset = index * VALUES_PER_LANDMARK;
     return projectToFrame(
-      landmarks[offset] / LANDMARK_INPUT.sizePx,
-      landmarks[offset + 1] / LANDMARK_INPUT.sizePx,
+      landmarks[offset] / LANDMARK_INPUT_SIZE_PX,
+      landmarks[offset + 1] / LANDMARK_INPUT_SIZE_PX,
     );
   }
 
