@@ -19,7 +19,10 @@ async function* decodeFrames(track, fps) {
   yield* new CanvasSink(track, { poolSize: 1 }).canvasesAtTimestamps(timestampsSec);
 }
 
-/** Feeds the video at `url` through the tracker and the counter, one frame at a time. */
+/**
+ * Feeds the video at `url` through the tracker and the counter, one frame at a time. Returns
+ * `{ repCount, frameCount, durationMs }`, where `durationMs` excludes the wait for each frame.
+ */
 export async function countClipReps({ url, liftId, fps, shouldFlipX }) {
   const track = await openVideoTrack(url);
   let currentImage = null;
@@ -33,12 +36,15 @@ export async function countClipReps({ url, liftId, fps, shouldFlipX }) {
   const tracker = createPoseTracker({ ...renderer, models: await loadPageModels(), target });
 
   let repCount = 0;
-  let frameIndex = 0;
+  let frameCount = 0;
+  let durationMs = 0;
   for await (const { canvas } of decodeFrames(track, fps)) {
     currentImage = canvas;
+    const startMs = performance.now();
     renderer.drawPreview();
-    repCount = processFrame(await tracker.trackFrame((1000 * frameIndex) / fps)).reps.length;
-    frameIndex += 1;
+    repCount = processFrame(await tracker.trackFrame((1000 * frameCount) / fps)).reps.length;
+    durationMs += performance.now() - startMs;
+    frameCount += 1;
   }
-  return repCount;
+  return { repCount, frameCount, durationMs };
 }
