@@ -14,8 +14,9 @@ async function openVideoTrack(url) {
 
 /** Yields `{ canvas }` with the frame at the middle of each interval of 1 / `fps` seconds. */
 async function* decodeFrames(track, fps) {
-  const frameCount = Math.round((await track.computeDuration()) * fps);
-  const timestampsSec = times(frameCount, (index) => (index + 0.5) / fps);
+  const [startSec, endSec] = [await track.getFirstTimestamp(), await track.computeDuration()];
+  const frameCount = Math.round((endSec - startSec) * fps);
+  const timestampsSec = times(frameCount, (index) => startSec + (index + 0.5) / fps);
   yield* new CanvasSink(track, { poolSize: 1 }).canvasesAtTimestamps(timestampsSec);
 }
 
