@@ -46,7 +46,7 @@ export function overrideBetween(frames, startMs, endMs, overrides) {
 }
 
 /** Adds the moving block of a plate just below the lifter's hands. */
-export function addPlateMotion(frames) {
+export function addPlateMotion(frames, weight = 1) {
   return frames.map((frame, index) => {
     const previousFrame = frames[index - 1] ?? frame;
     const { x, y } = frame.pose.left.wrist;
@@ -54,6 +54,6 @@ export function addPlateMotion(frames) {
     if (rise === 0) return frame;
 
     const speed = (1000 * rise) / (frame.timestampMs - previousFrame.timestampMs);
-    return { ...frame, movingBlocks: [{ x, y: y + 0.02, speed, weight: 1 }] };
+    return { ...frame, movingBlocks: [{ x, y: y + 0.02, speed, weight }] };
   });
 }

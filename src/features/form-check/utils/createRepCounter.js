@@ -3,7 +3,13 @@ import { createPoseSampler } from './createPoseSampler';
 import { createRepLog } from './createRepLog';
 import { createSegment } from './createSegment';
 import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
-import { createEntryDetector, findFrameProblem, findStartProblem, isDark } from './framing';
+import {
+  createEntryDetector,
+  findFrameProblem,
+  findStartProblem,
+  isDark,
+  isStartConfirmed,
+} from './framing';
 import { LIFTS } from './lifts';
 import { createLoadCheck, hasWalkedAway } from './loadRules';
 import { isMotionRep, isRacking } from './motionRules';
@@ -79,6 +85,11 @@ export function createRepCounter(liftId) {
     }
   }
 
+  function hasStarted({ timestampMs }) {
+    if (!poseSegment) return false;
+    return isStartConfirmed(lift, timestampMs - poseSegment.history[0].timestampMs);
+  }
+
   /** Returns `{ status, progress, reps }`. `reps` keeps its identity until a rep changes. */
   function processFrame(frame) {
     if (poseSegment && frame.timestampMs - poseSegment.history.at(-1).timestampMs > MAX_POSE_GAP_MS)
@@ -87,12 +98,13 @@ export function createRepCounter(liftId) {
     const measurement = frame.pose && measurePose(lift, frame.pose);
     if (lift.canPlatesHideBody) followMotion(frame, measurement);
 
-    const findProblem = poseSegment ? findFrameProblem : findStartProblem;
+    const findProblem = hasStarted(frame) ? findFrameProblem : findStartProblem;
     const problem = findProblem(lift, frame, isEntering(frame) ? null : measurement);
     if (!problem) followPose(frame, measurement);
+    else if (!hasStarted(frame)) poseSegment = null;
 
     return {
-      status: poseSegment ? 'counting' : (problem ?? 'outOfPosition'),
+      status: hasStarted(frame) ? 'counting' : (problem ?? 'outOfPosition'),
       progress: poseSegment?.history.at(-1).progress ?? 0,
       reps: repLog.getReps(),
     };

@@ -11,6 +11,8 @@ import { createRepCounter } from './createRepCounter';
 import { LIFTS } from './lifts';
 
 const LIFT_IDS = Object.keys(LIFTS);
+// Enough movement to confirm the pose's rep, and too little to count one alone.
+const WALKING_BLOCK_WEIGHT = 0.1;
 
 const buildThreeReps = (liftId) => buildSetFrames({ liftId, repRanges: [1, 1, 1] });
 
@@ -161,6 +163,28 @@ describe('framing', () => {
     const { status } = countFrames('squat', overrideBetween(frames, 0, 2000, { pose: null }));
 
     expect(status).toBe('outOfFrame');
+  });
+
+  test.each(['squat', 'deadlift'])(
+    'counts no %s for a briefly visible pose at the edge',
+    (liftId) => {
+      const frames = changeJoints(
+        buildSetFrames({ liftId, repRanges: [1] }),
+        ({ timestampMs, joint }) => ({
+          y: joint.y + 0.25,
+          visibility: timestampMs < 200 ? 1 : 0.3,
+        }),
+      );
+
+      expect(countFrames(liftId, addPlateMotion(frames, WALKING_BLOCK_WEIGHT)).reps).toEqual([]);
+    },
+  );
+
+  test('counts a deadlift that begins in the first frame', () => {
+    const getProgress = (ms) => getRamp(ms, 0, 800);
+    const frames = buildSetFrames({ liftId: 'deadlift', getProgress, durationMs: 2000 });
+
+    expect(countFrames('deadlift', frames).reps).toHaveLength(1);
   });
 
   test('drops an interrupted rep and keeps the count', () => {

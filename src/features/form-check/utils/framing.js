@@ -7,6 +7,7 @@ const ENTRY_VISIBILITY = 0.6;
 const MIN_ABSENCE_MS = 2000;
 const ENTRY_DURATION_MS = 1200;
 const MAX_TOP_START_PROGRESS = 0.55;
+const MIN_START_DURATION_MS = 500;
 
 export function isDark({ brightness }) {
   return brightness < MIN_BRIGHTNESS;
@@ -35,6 +36,15 @@ export function findStartProblem(lift, frame, measurement) {
   const isNearEdge = measureEdgeDistance(lift, frame, measurement) < ENTRY_EDGE_DISTANCE;
   if (isNearEdge && visibility < ENTRY_VISIBILITY) return 'outOfFrame';
   return lift.startPosition === 'top' && progress > MAX_TOP_START_PROGRESS ? 'outOfPosition' : null;
+}
+
+/**
+ * Tells whether `durationMs` without a start problem is long enough to start counting. A folded pose
+ * passes for a few frames by chance, and then unfolds like a rep. A lying pose is exempt, because it
+ * is often too unsteady to pass for that long.
+ */
+export function isStartConfirmed({ isLying }, durationMs) {
+  return isLying || durationMs > MIN_START_DURATION_MS;
 }
 
 /** Returns a function that takes every frame and tells whether the person has only just walked in. */
