@@ -5,6 +5,7 @@ import { createSegment } from './createSegment';
 import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
 import {
   createEntryDetector,
+  findEntryProblem,
   findFrameProblem,
   findStartProblem,
   isDark,
@@ -90,6 +91,12 @@ export function createRepCounter(liftId) {
     return isStartConfirmed(lift, timestampMs - poseSegment.history[0].timestampMs);
   }
 
+  function findProblem(frame, measurement) {
+    if (!poseSegment) return findStartProblem(lift, frame, measurement);
+    if (!hasStarted(frame)) return findEntryProblem(lift, frame, measurement);
+    return findFrameProblem(lift, frame, measurement);
+  }
+
   /** Returns `{ status, progress, reps }`. `reps` keeps its identity until a rep changes. */
   function processFrame(frame) {
     if (poseSegment && frame.timestampMs - poseSegment.history.at(-1).timestampMs > MAX_POSE_GAP_MS)
@@ -98,8 +105,7 @@ export function createRepCounter(liftId) {
     const measurement = frame.pose && measurePose(lift, frame.pose);
     if (lift.canPlatesHideBody) followMotion(frame, measurement);
 
-    const findProblem = hasStarted(frame) ? findFrameProblem : findStartProblem;
-    const problem = findProblem(lift, frame, isEntering(frame) ? null : measurement);
+    const problem = findProblem(frame, isEntering(frame) ? null : measurement);
     if (!problem) followPose(frame, measurement);
     else if (!hasStarted(frame)) poseSegment = null;
 

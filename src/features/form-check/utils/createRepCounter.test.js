@@ -187,6 +187,13 @@ describe('framing', () => {
     expect(countFrames('deadlift', frames).reps).toHaveLength(1);
   });
 
+  test('counts fast push-ups that never rest at the top', () => {
+    const getProgress = (ms) => Math.sin((Math.PI * ms) / 750) ** 2;
+    const frames = buildSetFrames({ liftId: 'push-up', getProgress, durationMs: 3250 });
+
+    expect(countFrames('push-up', frames).reps).toHaveLength(4);
+  });
+
   test('drops an interrupted rep and keeps the count', () => {
     const frames = overrideBetween(buildThreeReps('squat'), 3900, 4900, { pose: null });
 

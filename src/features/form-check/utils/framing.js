@@ -27,19 +27,26 @@ export function findFrameProblem(lift, frame, measurement) {
   return lift.isInPosture(measurement.joints) ? null : 'outOfPosition';
 }
 
-/** Starting is stricter, because the model folds a person who is half in the frame into it. */
-export function findStartProblem(lift, frame, measurement) {
+/** Is stricter, because the model folds a person who is half in the frame into it. */
+export function findEntryProblem(lift, frame, measurement) {
   const frameProblem = findFrameProblem(lift, frame, measurement);
   if (frameProblem) return frameProblem;
 
-  const { visibility, progress } = measurement;
   const isNearEdge = measureEdgeDistance(lift, frame, measurement) < ENTRY_EDGE_DISTANCE;
-  if (isNearEdge && visibility < ENTRY_VISIBILITY) return 'outOfFrame';
-  return lift.startPosition === 'top' && progress > MAX_TOP_START_PROGRESS ? 'outOfPosition' : null;
+  return isNearEdge && measurement.visibility < ENTRY_VISIBILITY ? 'outOfFrame' : null;
+}
+
+/** The first frame of a lift from the top also has to show the top. */
+export function findStartProblem(lift, frame, measurement) {
+  const entryProblem = findEntryProblem(lift, frame, measurement);
+  if (entryProblem) return entryProblem;
+
+  const isLowered = lift.startPosition === 'top' && measurement.progress > MAX_TOP_START_PROGRESS;
+  return isLowered ? 'outOfPosition' : null;
 }
 
 /**
- * Tells whether `durationMs` without a start problem is long enough to start counting. A folded pose
+ * Tells whether `durationMs` without an entry problem suffices to start counting. A folded pose
  * passes for a few frames by chance, and then unfolds like a rep. A lying pose is exempt, because it
  * is often too unsteady to pass for that long.
  */
