@@ -36,6 +36,12 @@ describe('when a plate hides the lifter', () => {
     expect(countFrames(liftId, buildHiddenSet(liftId, fps)).reps).toHaveLength(3);
   });
 
+  test('counts a distant bench press whose plate moves little of the picture', () => {
+    const frames = freezePose(addPlateMotion(buildThreeReps('bench-press'), 0.1), 0.6);
+
+    expect(countFrames('bench-press', frames).reps).toHaveLength(3);
+  });
+
   test('reports no range of motion', () => {
     expect(countFrames('squat', buildHiddenSet('squat')).reps[0].romPct).toBeNull();
   });
@@ -55,6 +61,15 @@ describe('when a plate hides the lifter', () => {
 
     expect(countFrames('squat', frames).reps).toHaveLength(3);
   });
+});
+
+test('keeps a bench press for most of which the tracker follows the spotter', () => {
+  const [{ pose: standingPose }] = buildSetFrames({ liftId: 'curl' });
+  const frames = overrideBetween(addPlateMotion(buildThreeReps('bench-press')), 3200, 4100, {
+    pose: standingPose,
+  });
+
+  expect(countFrames('bench-press', frames).reps[1].liftingSpeeds).toHaveProperty('motion');
 });
 
 test('counts each squat once, whichever short spans of its pose are lost or uncertain', () => {
@@ -102,6 +117,13 @@ describe('movements that are not reps', () => {
     expect(countFrames('squat', frames).reps).toHaveLength(2);
   });
 
+  test('ignores a certain pose that rises while the picture moves down', () => {
+    const movingBlocks = [{ x: 0.4, y: 0.5, speed: -0.3, weight: 1 }];
+    const frames = overrideBetween(buildThreeReps('bench-press'), 0, Infinity, { movingBlocks });
+
+    expect(countFrames('bench-press', frames).reps).toEqual([]);
+  });
+
   test('ignores a descent far shorter than the previous rep, as into the rack', () => {
     const getProgress = (ms) =>
       2 * (getRamp(ms, 1000, 2000) - getRamp(ms, 2000, 3000)) +
@@ -135,6 +157,15 @@ describe('after a deadlift', () => {
     const frames = overrideBetween(buildTwoRises({ secondRiseMs: 2000 }), 4800, Infinity, {
       movingBlocks: [],
     });
+
+    expect(countFrames('deadlift', frames).reps).toHaveLength(1);
+  });
+
+  test('ignores a rise that moves a third as much below the hands', () => {
+    const loadedFrames = buildTwoRises({ secondRiseMs: 2000 });
+    const frames = addPlateMotion(loadedFrames, 0.3).map((frame, index) =>
+      frame.timestampMs < 4800 ? loadedFrames[index] : frame,
+    );
 
     expect(countFrames('deadlift', frames).reps).toHaveLength(1);
   });

@@ -4,9 +4,12 @@ import { listRepStrokes } from './findCandidate';
 import { selectStrokeSamples } from './selectSamples';
 
 const MAX_OUT_OF_POSITION_SHARE = 0.5;
+// Beside a bench, the tracker can follow the standing spotter for most of a rep.
+const MAX_LYING_OUT_OF_POSITION_SHARE = 0.8;
 const MIN_TRACKED_SHARE = 0.85;
 const MIN_POSE_TRAVEL_RATIO = 0.75;
 const MIN_CONFIRMING_TRAVEL_RATIO = 0.4;
+const MAX_OPPOSITE_TRAVEL_RATIO = 1;
 const SETUP_WINDOW_MS = 550;
 const MAX_SETUP_PROGRESS = 0.5;
 const MIN_SETUP_SHARE = 0.4;
@@ -16,6 +19,11 @@ const isTracked = (sample) => sample.isTracked;
 const isOutOfPosition = (sample) => sample.isTracked && !sample.isUsable;
 const isInStartPosition = (sample) =>
   sample.isUsable && sample.isTracked && sample.progress <= MAX_SETUP_PROGRESS;
+
+function isMostlyOutOfPosition({ isLying }, samples) {
+  const maxShare = isLying ? MAX_LYING_OUT_OF_POSITION_SHARE : MAX_OUT_OF_POSITION_SHARE;
+  return getShare(samples, isOutOfPosition) > maxShare;
+}
 
 /** Someone who walks away from the camera also rises in the picture, but was never set up. */
 function hasSetUp({ startPosition }, { lifting: { startMs } }, motionHistory) {
@@ -32,26 +40,28 @@ export function isRefutedByPose(lift, candidate, motionHistory) {
   const samples = listRepStrokes(lift, candidate).flatMap(({ movingSamples }) => movingSamples);
   if (!samples.some(({ isUsable }) => isUsable)) return true;
   if (!hasSetUp(lift, candidate, motionHistory)) return true;
-  if (getShare(samples, isOutOfPosition) > MAX_OUT_OF_POSITION_SHARE) return true;
+  if (isMostlyOutOfPosition(lift, samples)) return true;
   if (getShare(samples, isTracked) < MIN_TRACKED_SHARE) return false;
 
   const heightsM = samples.filter(isTracked).map(({ poseHeightM }) => poseHeightM);
   return Math.max(...heightsM) - Math.min(...heightsM) < MIN_POSE_TRAVEL_RATIO * lift.minTravelM;
 }
 
-function isConfirmedByMotion(lift, stroke, motionHistory) {
-  const samples = selectStrokeSamples(motionHistory, stroke);
-  const travelM = stroke.direction * sumBy(samples, 'riseM');
-  return travelM >= MIN_CONFIRMING_TRAVEL_RATIO * lift.minTravelM;
+/** Returns how far the picture moved with `stroke`, which is negative when it moved against it. */
+function measureMotionTravelM(stroke, motionHistory) {
+  return stroke.direction * sumBy(selectStrokeSamples(motionHistory, stroke), 'riseM');
 }
 
 /**
- * A wrong pose jumps about, so the picture has to move with each of its strokes. A certain pose is
- * exempt while `isLoadVisible` is false, because an empty bar moves too little of the picture.
+ * A wrong pose jumps about, so the picture has to move with each of its strokes. An empty bar moves
+ * too little of it, so while `isLoadVisible` is false, only opposite movement refutes a certain pose.
  */
 export function isRefutedByMotion(lift, candidate, motionHistory, isLoadVisible) {
   const strokes = listRepStrokes(lift, candidate);
   const samples = strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
-  if (!isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE) return false;
-  return !strokes.every((stroke) => isConfirmedByMotion(lift, stroke, motionHistory));
+  const isPoseTrusted = !isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE;
+  const minRatio = isPoseTrusted ? -MAX_OPPOSITE_TRAVEL_RATIO : MIN_CONFIRMING_TRAVEL_RATIO;
+  return strokes.some(
+    (stroke) => measureMotionTravelM(stroke, motionHistory) < minRatio * lift.minTravelM,
+  );
 }

@@ -5,7 +5,7 @@ import { hasStationaryBase } from './poseRules';
 import { selectSamples, selectStrokeSamples } from './selectSamples';
 
 const MIN_VISIBLE_LOAD_MOTION = 0.04;
-const MIN_LOAD_MOTION_RATIO = 0.2;
+const MIN_LOAD_MOTION_RATIO = 0.4;
 const MIN_DURATION_RATIO = 0.45;
 const WALK_WINDOW_MS = 1200;
 const MIN_WALKED_DISTANCE_M = 0.7;

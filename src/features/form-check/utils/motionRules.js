@@ -4,6 +4,8 @@ import { calculateWeightedMedian } from '../../../shared/utils/signalMath';
 const MIN_TRAVEL_RATIO = 1.5;
 const MIN_STROKE_MS = 250;
 const HALF_STRENGTH_WEIGHT = 0.15;
+// A lying lifter moves only the arms and the bar, which fill less of the picture than a body.
+const LYING_HALF_STRENGTH_WEIGHT = 0.07;
 const MIN_CLARITY = 0.48;
 const MIN_SHARE_BELOW_HANDS = 0.25;
 const MIN_RETURNED_SHARE = 0.6;
@@ -25,7 +27,8 @@ function isClearStroke(lift, { direction, travelM, movingSamples, startMs, endMs
   const agreeingShare =
     (direction * sumBy(movingSamples, 'risingWeight')) / sumBy(movingSamples, 'totalWeight');
   const weight = Math.max(0, direction * measureTypicalRisingWeight(movingSamples));
-  const strength = weight / (weight + HALF_STRENGTH_WEIGHT);
+  const halfStrengthWeight = lift.isLying ? LYING_HALF_STRENGTH_WEIGHT : HALF_STRENGTH_WEIGHT;
+  const strength = weight / (weight + halfStrengthWeight);
   return (
     travelM >= MIN_TRAVEL_RATIO * lift.minTravelM &&
     endMs - startMs >= MIN_STROKE_MS &&
