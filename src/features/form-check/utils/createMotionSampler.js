@@ -10,7 +10,7 @@ const MAX_LOAD_DISTANCE_M = 1.3;
 const MIN_TRACKED_PRESENCE = 0.95;
 const MIN_TRACKED_VISIBILITY = 0.7;
 // The load is still unless the moving blocks outweigh this.
-const STILL_WEIGHT = 0.05;
+const STILL_WEIGHT = 0.02;
 
 const sumRisingWeight = (blocks) => sumBy(blocks, ({ speed, weight }) => Math.sign(speed) * weight);
 

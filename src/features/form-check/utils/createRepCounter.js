@@ -1,5 +1,6 @@
 import { createMotionSampler } from './createMotionSampler';
 import { createPoseSampler } from './createPoseSampler';
+import { createRepetitionFinder } from './createRepetitionFinder';
 import { createRepLog } from './createRepLog';
 import { createSegment } from './createSegment';
 import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
@@ -30,6 +31,7 @@ export function createRepCounter(liftId) {
 
   const isEntering = createEntryDetector();
   const acceptLoad = createLoadCheck();
+  const findRepeatedCandidate = createRepetitionFinder(lift);
   const repLog = createRepLog(lift);
   let poseSegment = null;
   let motionSegment = null;
@@ -56,6 +58,14 @@ export function createRepCounter(liftId) {
     return !isRefutedByMotion(lift, candidate, motionSegment.history, lastMotionRep !== null);
   }
 
+  /** Of two alike rises, the one that is counted also counts the other. */
+  function saveRepetition(candidate, timestampMs) {
+    const previousCandidate = findRepeatedCandidate(candidate, timestampMs);
+    if (!previousCandidate) return;
+    if (repLog.isLastRep(candidate)) repLog.prependRep(previousCandidate);
+    else if (repLog.isLastRep(previousCandidate)) saveRep('motion', candidate, timestampMs);
+  }
+
   function followMotion(frame, measurement) {
     const { timestampMs } = frame;
     if (isDark(frame) || timestampMs - lastSeenMs > MAX_OCCLUSION_MS) motionSegment = null;
@@ -70,6 +80,7 @@ export function createRepCounter(liftId) {
       lastMotionRep = candidate;
       saveRep('motion', candidate, timestampMs);
     }
+    saveRepetition(candidate, timestampMs);
   }
 
   function followPose(frame, measurement) {

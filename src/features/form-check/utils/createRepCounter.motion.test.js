@@ -95,6 +95,27 @@ test('counts each squat once, whichever short spans of its pose are lost or unce
   );
 });
 
+describe('a rise that repeats a counted rep', () => {
+  const squatFrames = addPlateMotion(buildThreeReps('squat'));
+
+  test.each([
+    ['first', 1000],
+    ['last', 5000],
+  ])('is counted as the %s rep although its pose stands still', (_, startMs) => {
+    const frames = overrideBetween(squatFrames, startMs, startMs + 2000, {
+      pose: squatFrames[0].pose,
+    });
+
+    expect(countFrames('squat', frames).reps).toHaveLength(3);
+  });
+
+  test('is not counted without a descent before it', () => {
+    const frames = squatFrames.filter(({ timestampMs }) => timestampMs >= 1600);
+
+    expect(countFrames('squat', frames).reps).toHaveLength(2);
+  });
+});
+
 describe('movements that are not reps', () => {
   const squatFrames = addPlateMotion(buildThreeReps('squat'));
 

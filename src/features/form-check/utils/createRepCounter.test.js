@@ -135,6 +135,20 @@ describe('movements that are not reps', () => {
   });
 });
 
+test('keeps a deadlift whose plates come down while a wrong pose drifts away', () => {
+  const getProgress = (ms) => getRamp(ms, 1000, 2000) - getRamp(ms, 3000, 4000);
+  const frames = addPlateMotion(
+    buildSetFrames({ liftId: 'deadlift', getProgress, durationMs: 6000 }),
+  );
+  const { pose: lockoutPose } = frames.find(({ timestampMs }) => timestampMs >= 2500);
+  const driftingFrames = changeJoints(
+    overrideBetween(frames, 2500, Infinity, { pose: lockoutPose }),
+    ({ timestampMs, joint }) => ({ x: joint.x + 0.3 * getRamp(timestampMs, 4500, 6000) }),
+  );
+
+  expect(countFrames('deadlift', driftingFrames).reps).toHaveLength(1);
+});
+
 describe('framing', () => {
   test.each([
     ['dark', { brightness: 0.02 }],

@@ -17,6 +17,10 @@ export function createRepLog(lift) {
     return lifting.from === lastEntry.candidates[signal]?.lifting.from;
   }
 
+  function isEarlierRep({ lifting }) {
+    return lifting.to.timestampMs < lastEntry.bottomMs;
+  }
+
   function isNewRep(signal, candidate) {
     return !hasCandidate(signal, candidate) && getBottomMs(candidate) > lastEntry.topMs;
   }
@@ -36,8 +40,7 @@ export function createRepLog(lift) {
 
   /** Adds a rep or revises the last one, since a rep is counted before its strokes end. */
   function saveCandidate(signal, candidate, timestampMs) {
-    const isEarlierRep = candidate.lifting.to.timestampMs < lastEntry.bottomMs;
-    if (isEarlierRep) return;
+    if (isEarlierRep(candidate)) return;
     if (isNewRep(signal, candidate)) {
       const bottomMs = getBottomMs(candidate);
       lastEntry = { index: reps.length, candidates: {}, countedMs: timestampMs, bottomMs };
@@ -50,10 +53,32 @@ export function createRepLog(lift) {
     if (!isFinal) updateFigures(signal, candidate);
   }
 
+  /** Tells whether the motion signal's `candidate` rose during the last rep. */
+  function isLastRep(candidate) {
+    return !lastEntry.isWithdrawn && !isEarlierRep(candidate) && !isNewRep('motion', candidate);
+  }
+
+  /** Adds the motion signal's `candidate` if it precedes the only rep so far. */
+  function prependRep(candidate) {
+    if (lastEntry.index !== 0 || !isEarlierRep(candidate)) return;
+    reps = [measureRep(lift, { motion: candidate }), ...reps];
+    lastEntry.index = 1;
+  }
+
+  /** Does nothing once the picture has shown the rep's load coming down. */
   function withdrawLastRep() {
+    if (lastEntry.candidates.motion?.lowering) return;
     lastEntry.isWithdrawn = true;
     reps = reps.slice(0, lastEntry.index);
   }
 
-  return { getReps: () => reps, hasCandidate, isNewRep, saveCandidate, withdrawLastRep };
+  return {
+    getReps: () => reps,
+    hasCandidate,
+    isLastRep,
+    isNewRep,
+    prependRep,
+    saveCandidate,
+    withdrawLastRep,
+  };
 }
