@@ -138,7 +138,7 @@ describe('movements that are not reps', () => {
     expect(countFrames('squat', frames).reps).toHaveLength(2);
   });
 
-  test('ignores a certain pose that rises while the picture moves down', () => {
+  test('ignores a certain lying pose that rises while the picture moves down', () => {
     const movingBlocks = [{ x: 0.4, y: 0.5, speed: -0.3, weight: 1 }];
     const frames = overrideBetween(buildThreeReps('bench-press'), 0, Infinity, { movingBlocks });
 

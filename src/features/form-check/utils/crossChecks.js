@@ -53,15 +53,17 @@ function measureMotionTravelM(stroke, motionHistory) {
 }
 
 /**
- * A wrong pose jumps about, so the picture has to move with each of its strokes. An empty bar moves
- * too little of it, so while `isLoadVisible` is false, only opposite movement refutes a certain pose.
+ * A wrong pose jumps about, so the picture has to move with each of its strokes. A certain pose is
+ * exempt while `isLoadVisible` is false, because an empty bar moves too little of the picture.
  */
 export function isRefutedByMotion(lift, candidate, motionHistory, isLoadVisible) {
   const strokes = listRepStrokes(lift, candidate);
   const samples = strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
-  const isPoseTrusted = !isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE;
-  const minRatio = isPoseTrusted ? -MAX_OPPOSITE_TRAVEL_RATIO : MIN_CONFIRMING_TRAVEL_RATIO;
-  return strokes.some(
-    (stroke) => measureMotionTravelM(stroke, motionHistory) < minRatio * lift.minTravelM,
-  );
+  const travelsM = strokes.map((stroke) => measureMotionTravelM(stroke, motionHistory));
+  const travelRatio = Math.min(...travelsM) / lift.minTravelM;
+  const isExempt = !isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE;
+  if (!isExempt) return travelRatio < MIN_CONFIRMING_TRAVEL_RATIO;
+
+  // The model is also certain of wrong lying poses, so opposite movement still refutes those.
+  return lift.isLying && travelRatio < -MAX_OPPOSITE_TRAVEL_RATIO;
 }
