@@ -3,6 +3,9 @@ import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import { buildFrame, getSetDurationMs, getSetProgress } from '../dev/pose/syntheticLifter';
 import { createRepCounter } from '../src/features/form-check/utils/createRepCounter';
+import { BLOCK_GRID } from '../src/shared/utils/blockGrid';
+
+export { getSetProgress };
 
 // The synthetic lifter is far away, and the near plate is half as far.
 const PLATE_MAGNIFICATION = 2;
@@ -45,15 +48,26 @@ export function overrideBetween(frames, startMs, endMs, overrides) {
   );
 }
 
-/** Adds the moving block of a plate just below the lifter's hands. */
-export function addPlateMotion(frames, weight = 1) {
-  return frames.map((frame, index) => {
-    const previousFrame = frames[index - 1] ?? frame;
-    const { x, y } = frame.pose.left.wrist;
-    const rise = PLATE_MAGNIFICATION * (previousFrame.pose.left.wrist.y - y);
-    if (rise === 0) return frame;
+/**
+ * Adds a moving block at the height `getY(frame)`, in frame heights. Blocks in different `column`s
+ * never overlap.
+ */
+export function addBlockMotion(frames, getY, { weight = 1, column = 0 } = {}) {
+  return frames.map((frame, frameIndex) => {
+    const previousFrame = frames[frameIndex - 1] ?? frame;
+    const [previousY, y] = [getY(previousFrame), getY(frame)];
+    if (y === previousY) return frame;
 
-    const speed = (1000 * rise) / (frame.timestampMs - previousFrame.timestampMs);
-    return { ...frame, movingBlocks: [{ x, y: y + 0.02, speed, weight }] };
+    const speed = (1000 * (previousY - y)) / (frame.timestampMs - previousFrame.timestampMs);
+    const row = Math.floor(BLOCK_GRID.rowCount * clamp((previousY + y) / 2, 0, 0.99));
+    const index = row * BLOCK_GRID.columnCount + column;
+    const block = { index, x: frame.aspectRatio / 2, speed, weight };
+    return { ...frame, movingBlocks: [...frame.movingBlocks, block] };
   });
+}
+
+/** Adds the moving block of a plate in the lifter's hands. */
+export function addPlateMotion(frames, weight = 1) {
+  const getPlateY = ({ pose }) => 0.5 + PLATE_MAGNIFICATION * (pose.left.wrist.y - 0.5);
+  return addBlockMotion(frames, getPlateY, { weight });
 }

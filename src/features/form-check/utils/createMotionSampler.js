@@ -10,7 +10,7 @@ const MAX_LOAD_DISTANCE_M = 1.3;
 const MIN_TRACKED_PRESENCE = 0.95;
 const MIN_TRACKED_VISIBILITY = 0.7;
 // The load is still unless the moving blocks outweigh this.
-const STILL_WEIGHT = 0.02;
+const STILL_WEIGHT = 0.01;
 
 const sumRisingWeight = (blocks) => sumBy(blocks, ({ speed, weight }) => Math.sign(speed) * weight);
 
@@ -45,7 +45,6 @@ export function createMotionSampler(lift) {
     if (measurement) {
       lifter = {
         x: filterShoulderX(measurement.joints.shoulder.x, timestampMs),
-        wristY: measurement.joints.wrist.y,
         frameHeightM: filterFrameHeightM(measurement.frameHeightM, timestampMs),
       };
     }
@@ -60,11 +59,11 @@ export function createMotionSampler(lift) {
     return {
       timestampMs,
       elapsedSec,
+      blocks,
       heightM,
       riseM,
       totalWeight: sumBy(blocks, 'weight'),
       risingWeight: sumRisingWeight(blocks),
-      risingWeightBelowHands: sumRisingWeight(blocks.filter(({ y }) => y > lifter.wristY)),
       ...describePose(lift, frame, measurement),
     };
   };

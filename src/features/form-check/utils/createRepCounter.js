@@ -1,9 +1,8 @@
+import { assessMotionCandidate, assessPoseCandidate } from './assessCandidate';
 import { createMotionSampler } from './createMotionSampler';
 import { createPoseSampler } from './createPoseSampler';
-import { createRepetitionFinder } from './createRepetitionFinder';
 import { createRepLog } from './createRepLog';
 import { createSegment } from './createSegment';
-import { isRefutedByMotion, isRefutedByPose } from './crossChecks';
 import {
   createEntryDetector,
   findEntryProblem,
@@ -13,13 +12,14 @@ import {
   isStartConfirmed,
 } from './framing';
 import { LIFTS } from './lifts';
-import { createLoadCheck, hasWalkedAway } from './loadRules';
-import { isMotionRep, isRacking } from './motionRules';
+import { hasWalkedAway } from './loadRules';
 import { measurePose, mergeSides } from './poseMeasures';
-import { isPoseRep } from './poseRules';
 
 const MAX_POSE_GAP_MS = 1000;
 const MAX_OCCLUSION_MS = 3000;
+const ASSESSMENT_TIMEOUT_MS = 1000;
+// The motion signal understates the travel of a distant or slow load.
+const MOTION_TRAVEL_RATIO = 0.7;
 
 /**
  * Counts the reps of one set from the tracker's frames, without look-ahead. The load's height is
@@ -30,70 +30,45 @@ export function createRepCounter(liftId) {
   if (!lift) throw new RangeError(`liftId must be a key of LIFTS, received ${liftId}`);
 
   const isEntering = createEntryDetector();
-  const acceptLoad = createLoadCheck();
-  const findRepeatedCandidate = createRepetitionFinder(lift);
   const repLog = createRepLog(lift);
   let poseSegment = null;
   let motionSegment = null;
   let lastSeenMs = -Infinity;
-  let lastMotionRep = null;
 
-  function saveRep(signal, candidate, timestampMs) {
-    const shouldCheckLoad = lift.isLoadOnFloor && repLog.isNewRep(signal, candidate);
-    if (shouldCheckLoad && !acceptLoad(candidate, motionSegment.history)) return;
-    repLog.saveCandidate(signal, candidate, timestampMs);
-  }
+  /** Strokes that have stopped growing are not assessed again. */
+  function saveStrokes(assessCandidate, strokes, timestampMs) {
+    const { lifting, lowering } = strokes;
+    const changedMs = Math.max(lifting.to.timestampMs, lowering?.to.timestampMs ?? -Infinity);
+    if (timestampMs - changedMs > ASSESSMENT_TIMEOUT_MS) return;
 
-  function isValidMotionRep(candidate, timestampMs) {
-    return (
-      isMotionRep(lift, candidate, timestampMs) &&
-      !isRacking(lift, candidate, lastMotionRep) &&
-      !isRefutedByPose(lift, candidate, motionSegment.history)
-    );
-  }
-
-  function isValidPoseRep(candidate, timestampMs) {
-    if (!isPoseRep(lift, candidate, timestampMs)) return false;
-    if (!motionSegment) return true;
-    return !isRefutedByMotion(lift, candidate, motionSegment.history, lastMotionRep !== null);
-  }
-
-  /** Of two alike rises, the one that is counted also counts the other. */
-  function saveRepetition(candidate, timestampMs) {
-    const previousCandidate = findRepeatedCandidate(candidate, timestampMs);
-    if (!previousCandidate) return;
-    if (repLog.isLastRep(candidate)) repLog.prependRep(previousCandidate);
-    else if (repLog.isLastRep(previousCandidate)) saveRep('motion', candidate, timestampMs);
+    const candidate = assessCandidate(lift, strokes, motionSegment.history, timestampMs);
+    if (candidate) repLog.saveCandidate(candidate, timestampMs);
   }
 
   function followMotion(frame, measurement) {
     const { timestampMs } = frame;
     if (isDark(frame) || timestampMs - lastSeenMs > MAX_OCCLUSION_MS) motionSegment = null;
     if (measurement) {
+      const minTravelM = MOTION_TRAVEL_RATIO * lift.minTravelM;
       lastSeenMs = timestampMs;
-      motionSegment ??= createSegment(lift, createMotionSampler(lift));
+      motionSegment ??= createSegment(lift, createMotionSampler(lift), minTravelM);
     }
-    const candidate = motionSegment?.addFrame(frame, measurement);
-    if (!candidate || timestampMs - lastSeenMs > MAX_POSE_GAP_MS) return;
-
-    if (repLog.hasCandidate('motion', candidate) || isValidMotionRep(candidate, timestampMs)) {
-      lastMotionRep = candidate;
-      saveRep('motion', candidate, timestampMs);
-    }
-    saveRepetition(candidate, timestampMs);
+    const strokes = motionSegment?.addFrame(frame, measurement);
+    if (strokes && timestampMs - lastSeenMs <= MAX_POSE_GAP_MS)
+      saveStrokes(assessMotionCandidate, strokes, timestampMs);
   }
 
   function followPose(frame, measurement) {
     poseSegment ??= createSegment(lift, createPoseSampler());
-    const candidate = poseSegment.addFrame(frame, measurement);
-    if (!candidate) return;
+    const strokes = poseSegment.addFrame(frame, measurement);
+    if (!strokes) return;
 
-    const isCounted = repLog.hasCandidate('pose', candidate);
-    if (isCounted && lift.isLoadOnFloor && hasWalkedAway(lift, candidate, poseSegment.history)) {
-      repLog.withdrawLastRep();
+    const canLeaveLoad = lift.isLoadOnFloor && repLog.hasValidCandidate(strokes);
+    if (canLeaveLoad && hasWalkedAway(lift, strokes, poseSegment.history)) {
+      repLog.markWalkedAway(strokes);
       poseSegment = null;
-    } else if (isCounted || isValidPoseRep(candidate, frame.timestampMs)) {
-      saveRep('pose', candidate, frame.timestampMs);
+    } else {
+      saveStrokes(assessPoseCandidate, strokes, frame.timestampMs);
     }
   }
 
@@ -114,7 +89,7 @@ export function createRepCounter(liftId) {
       poseSegment = null;
 
     const measurement = frame.pose && measurePose(lift, frame.pose);
-    if (lift.canPlatesHideBody) followMotion(frame, measurement);
+    followMotion(frame, measurement);
 
     const problem = findProblem(frame, isEntering(frame) ? null : measurement);
     if (!problem) followPose(frame, measurement);

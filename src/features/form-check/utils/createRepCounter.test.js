@@ -11,8 +11,6 @@ import { createRepCounter } from './createRepCounter';
 import { LIFTS } from './lifts';
 
 const LIFT_IDS = Object.keys(LIFTS);
-// Enough movement to confirm the pose's rep, and too little to count one alone.
-const WALKING_BLOCK_WEIGHT = 0.1;
 
 const buildThreeReps = (liftId) => buildSetFrames({ liftId, repRanges: [1, 1, 1] });
 
@@ -180,7 +178,7 @@ describe('framing', () => {
   });
 
   test.each(['squat', 'deadlift'])(
-    'counts no %s for a briefly visible pose at the edge',
+    'does not start a %s for a briefly visible pose at the edge',
     (liftId) => {
       const frames = changeJoints(
         buildSetFrames({ liftId, repRanges: [1] }),
@@ -190,7 +188,7 @@ describe('framing', () => {
         }),
       );
 
-      expect(countFrames(liftId, addPlateMotion(frames, WALKING_BLOCK_WEIGHT)).reps).toEqual([]);
+      expect(countFrames(liftId, frames).status).toBe('outOfFrame');
     },
   );
 

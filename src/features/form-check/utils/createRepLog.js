@@ -1,84 +1,80 @@
 import isEqual from 'lodash/isEqual';
-import { measureRep } from './measureRep';
+import { removeUnloadedReps } from './loadRules';
+import { mergeFigures } from './measureRep';
+import { isEarlierRise, mergeCandidates } from './mergeCandidates';
+import { isRepetition, removeOutliers } from './setRules';
 
 const MAX_LOCKOUT_DELAY_MS = 1500;
+const INVALID_ENTRY_TIMEOUT_MS = 30_000;
+// Older reps are final, so that a frame costs the same however long the set is.
+const MAX_REVISABLE_REP_COUNT = 6;
 
-/** Merges the reps that the signals 'pose' and 'motion' report, so that each counts once. */
+/**
+ * Keeps the assessed candidates of both signals, and derives the set's reps from them. A later
+ * candidate can add or remove an earlier rep.
+ */
 export function createRepLog(lift) {
+  const finalFigures = [];
+  let lastFinalRep = null;
+  let entries = [];
   let reps = [];
-  let lastEntry = { candidates: {}, bottomMs: -Infinity, topMs: -Infinity };
 
-  function getBottomMs({ lifting, lowering }) {
-    return lift.startPosition === 'top' ? lowering.endMs : lifting.startMs;
+  /** A candidate keeps the first sample of its rise while its strokes grow. */
+  function findEntry({ lifting }) {
+    return entries.findLast((entry) => entry.lifting.from === lifting.from);
   }
 
-  /** Tells whether `candidate` extends the strokes that `signal` reported for the last rep. */
-  function hasCandidate(signal, { lifting }) {
-    return lifting.from === lastEntry.candidates[signal]?.lifting.from;
+  /** Walking to the rack would otherwise prolong the lifting. */
+  function isLockedOut({ isValid, savedMs }, timestampMs) {
+    return lift.startPosition === 'top' && isValid && timestampMs - savedMs > MAX_LOCKOUT_DELAY_MS;
   }
 
-  function isEarlierRep({ lifting }) {
-    return lifting.to.timestampMs < lastEntry.bottomMs;
+  function isRevisable(candidate) {
+    return !lastFinalRep || isEarlierRise(lastFinalRep, candidate);
   }
 
-  function isNewRep(signal, candidate) {
-    return !hasCandidate(signal, candidate) && getBottomMs(candidate) > lastEntry.topMs;
+  function validateRepetitions(entry) {
+    entry.isValid ||= entries.some((other) => other.isValid && isRepetition(entry, other));
+    if (!entry.isValid) return;
+    for (const other of entries) other.isValid ||= isRepetition(other, entry);
   }
 
-  /** The motion signal does not jump, so while it keeps rising, no further rep has begun. */
-  function updateTopMs(signal, { lifting }, isLockedOut) {
-    if (signal === 'motion') lastEntry.topMs = lifting.to.timestampMs;
-    else if (!lastEntry.candidates.motion && !isLockedOut) lastEntry.topMs = lifting.endMs;
+  function updateReps() {
+    const mergedReps = mergeCandidates(entries.filter(({ isValid }) => isValid));
+    const revisableReps = removeUnloadedReps(lift, removeOutliers(mergedReps));
+    const figures = revisableReps.map(mergeFigures);
+    if (!isEqual(figures, reps.slice(finalFigures.length))) reps = [...finalFigures, ...figures];
+    if (revisableReps.length <= MAX_REVISABLE_REP_COUNT) return;
+
+    finalFigures.push(figures[0]);
+    [lastFinalRep] = revisableReps;
+    entries = entries.filter(isRevisable);
   }
 
-  function updateFigures(signal, candidate) {
-    const { index, candidates, isWithdrawn } = lastEntry;
-    candidates[signal] = candidate;
-    const rep = measureRep(lift, candidates);
-    if (!isWithdrawn && !isEqual(rep, reps[index])) reps = [...reps.slice(0, index), rep];
+  /** Adds `candidate` or revises its entry, since a rep is counted before its strokes end. */
+  function saveCandidate(candidate, timestampMs) {
+    const previous = findEntry(candidate);
+    if (!isRevisable(candidate) || (previous && isLockedOut(previous, timestampMs))) return;
+
+    const entry = { ...candidate, savedMs: previous?.isValid ? previous.savedMs : timestampMs };
+    entry.isValid ||= previous?.isValid;
+    entry.isSteady ||= previous?.isSteady;
+    const isCurrent = ({ isValid, savedMs }) =>
+      isValid || timestampMs - savedMs <= INVALID_ENTRY_TIMEOUT_MS;
+    entries = [...entries.filter((other) => other !== previous && isCurrent(other)), entry];
+    validateRepetitions(entry);
+    if (entry.isValid) updateReps();
   }
 
-  /** Adds a rep or revises the last one, since a rep is counted before its strokes end. */
-  function saveCandidate(signal, candidate, timestampMs) {
-    if (isEarlierRep(candidate)) return;
-    if (isNewRep(signal, candidate)) {
-      const bottomMs = getBottomMs(candidate);
-      lastEntry = { index: reps.length, candidates: {}, countedMs: timestampMs, bottomMs };
-    }
-
-    const isLockedOut = timestampMs - lastEntry.countedMs > MAX_LOCKOUT_DELAY_MS;
-    updateTopMs(signal, candidate, isLockedOut);
-    // Walking to the rack would otherwise prolong the lifting.
-    const isFinal = isLockedOut && lift.startPosition === 'top' && hasCandidate(signal, candidate);
-    if (!isFinal) updateFigures(signal, candidate);
-  }
-
-  /** Tells whether the motion signal's `candidate` rose during the last rep. */
-  function isLastRep(candidate) {
-    return !lastEntry.isWithdrawn && !isEarlierRep(candidate) && !isNewRep('motion', candidate);
-  }
-
-  /** Adds the motion signal's `candidate` if it precedes the only rep so far. */
-  function prependRep(candidate) {
-    if (lastEntry.index !== 0 || !isEarlierRep(candidate)) return;
-    reps = [measureRep(lift, { motion: candidate }), ...reps];
-    lastEntry.index = 1;
-  }
-
-  /** Does nothing once the picture has shown the rep's load coming down. */
-  function withdrawLastRep() {
-    if (lastEntry.candidates.motion?.lowering) return;
-    lastEntry.isWithdrawn = true;
-    reps = reps.slice(0, lastEntry.index);
+  function markWalkedAway(strokes) {
+    findEntry(strokes).hasWalkedAway = true;
+    updateReps();
   }
 
   return {
     getReps: () => reps,
-    hasCandidate,
-    isLastRep,
-    isNewRep,
-    prependRep,
+    hasValidCandidate: (strokes) => Boolean(findEntry(strokes)?.isValid),
+    markWalkedAway,
     saveCandidate,
-    withdrawLastRep,
   };
 }

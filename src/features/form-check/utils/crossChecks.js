@@ -1,15 +1,14 @@
 // Each signal's candidate rep is checked against the other signal, as kept in `motionHistory`.
-import sumBy from 'lodash/sumBy';
 import { listRepStrokes } from './findCandidate';
 import { selectStrokeSamples } from './selectSamples';
 
-const MAX_OUT_OF_POSITION_SHARE = 0.5;
-// Beside a bench, the tracker can follow the standing spotter for most of a rep.
-const MAX_LYING_OUT_OF_POSITION_SHARE = 0.8;
-const MIN_TRACKED_SHARE = 0.85;
-const MIN_POSE_TRAVEL_RATIO = 0.75;
+const MIN_CONFIRMING_OVERLAP = 0.05;
+const MIN_DECISIVE_OVERLAP = 0.22;
 const MIN_CONFIRMING_TRAVEL_RATIO = 0.4;
-const MAX_OPPOSITE_TRAVEL_RATIO = 1;
+const MIN_POSE_TRAVEL_RATIO = 0.6;
+const MIN_TRACKED_SHARE = 0.85;
+const MAX_OUT_OF_POSITION_SHARE = 0.5;
+const MAX_STEP_SHARE = 0.6;
 const SETUP_WINDOW_MS = 550;
 const MAX_SETUP_PROGRESS = 0.5;
 const MIN_SETUP_SHARE = 0.4;
@@ -20,14 +19,36 @@ const isOutOfPosition = (sample) => sample.isTracked && !sample.isUsable;
 const isInStartPosition = (sample) =>
   sample.isUsable && sample.isTracked && sample.progress <= MAX_SETUP_PROGRESS;
 
-function isMostlyOutOfPosition({ isLying }, samples) {
-  const maxShare = isLying ? MAX_LYING_OUT_OF_POSITION_SHARE : MAX_OUT_OF_POSITION_SHARE;
-  return getShare(samples, isOutOfPosition) > maxShare;
+function selectRepSamples(lift, candidate, motionHistory) {
+  const strokes = listRepStrokes(lift, candidate);
+  return strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
+}
+
+function isPoseCertain(lift, candidate, motionHistory) {
+  return getShare(selectRepSamples(lift, candidate, motionHistory), isTracked) >= MIN_TRACKED_SHARE;
+}
+
+/** Returns how far the unfiltered pose moved with `stroke` from each frame to the next. */
+function listPoseStepsM(stroke, motionHistory) {
+  const samples = selectStrokeSamples(motionHistory, stroke);
+  const heightsM = samples.flatMap(({ poseHeightM }) => poseHeightM ?? []);
+  return heightsM.slice(1).map((heightM, index) => stroke.direction * (heightM - heightsM[index]));
+}
+
+/** Returns the furthest that the pose moved with `stroke` during any part of it. */
+function measurePoseTravelM(stroke, motionHistory) {
+  let travelM = 0;
+  let maxTravelM = 0;
+  for (const stepM of listPoseStepsM(stroke, motionHistory)) {
+    travelM = Math.max(0, travelM + stepM);
+    maxTravelM = Math.max(maxTravelM, travelM);
+  }
+  return maxTravelM;
 }
 
 /** Someone who walks away from the camera also rises in the picture, but was never set up. */
-function hasSetUp({ startPosition }, { lifting: { startMs } }, motionHistory) {
-  if (startPosition === 'top') return true;
+function hasSetUp({ startPosition }, { lifting: { startMs }, returnOverlap }, motionHistory) {
+  if (startPosition === 'top' || returnOverlap >= MIN_DECISIVE_OVERLAP) return true;
   const samples = selectStrokeSamples(motionHistory, {
     startMs: startMs - SETUP_WINDOW_MS,
     endMs: startMs,
@@ -35,35 +56,40 @@ function hasSetUp({ startPosition }, { lifting: { startMs } }, motionHistory) {
   return getShare(samples, isInStartPosition) >= MIN_SETUP_SHARE;
 }
 
+/** Beside a bench, the tracker can follow the standing spotter for a whole set. */
+function hasKeptPosition(lift, candidate, motionHistory) {
+  if (lift.isLying && candidate.returnOverlap >= MIN_DECISIVE_OVERLAP) return true;
+  const samples = selectRepSamples(lift, candidate, motionHistory);
+  return (
+    samples.some(({ isUsable }) => isUsable) &&
+    getShare(samples, isOutOfPosition) <= MAX_OUT_OF_POSITION_SHARE
+  );
+}
+
 /** What moves is someone or something else when the lifter is seen clearly and does not lift. */
 export function isRefutedByPose(lift, candidate, motionHistory) {
-  const samples = listRepStrokes(lift, candidate).flatMap(({ movingSamples }) => movingSamples);
-  if (!samples.some(({ isUsable }) => isUsable)) return true;
   if (!hasSetUp(lift, candidate, motionHistory)) return true;
-  if (isMostlyOutOfPosition(lift, samples)) return true;
-  if (getShare(samples, isTracked) < MIN_TRACKED_SHARE) return false;
+  if (!hasKeptPosition(lift, candidate, motionHistory)) return true;
+  if (!isPoseCertain(lift, candidate, motionHistory)) return false;
 
-  const heightsM = samples.filter(isTracked).map(({ poseHeightM }) => poseHeightM);
-  return Math.max(...heightsM) - Math.min(...heightsM) < MIN_POSE_TRAVEL_RATIO * lift.minTravelM;
+  return listRepStrokes(lift, candidate).some(
+    (stroke) => measurePoseTravelM(stroke, motionHistory) < MIN_POSE_TRAVEL_RATIO * lift.minTravelM,
+  );
 }
 
-/** Returns how far the picture moved with `stroke`, which is negative when it moved against it. */
-function measureMotionTravelM(stroke, motionHistory) {
-  return stroke.direction * sumBy(selectStrokeSamples(motionHistory, stroke), 'riseM');
+/** The model is also certain of wrong poses, but it jumps into and out of those. */
+export function isPoseSteady(lift, candidate, motionHistory) {
+  const isGradual = (stroke) =>
+    listPoseStepsM(stroke, motionHistory).every(
+      (stepM) => Math.abs(stepM) <= MAX_STEP_SHARE * stroke.travelM,
+    );
+  return (
+    isPoseCertain(lift, candidate, motionHistory) &&
+    listRepStrokes(lift, candidate).every(isGradual)
+  );
 }
 
-/**
- * A wrong pose jumps about, so the picture has to move with each of its strokes. A certain pose is
- * exempt while `isLoadVisible` is false, because an empty bar moves too little of the picture.
- */
-export function isRefutedByMotion(lift, candidate, motionHistory, isLoadVisible) {
-  const strokes = listRepStrokes(lift, candidate);
-  const samples = strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
-  const travelsM = strokes.map((stroke) => measureMotionTravelM(stroke, motionHistory));
-  const travelRatio = Math.min(...travelsM) / lift.minTravelM;
-  const isExempt = !isLoadVisible && getShare(samples, isTracked) >= MIN_TRACKED_SHARE;
-  if (!isExempt) return travelRatio < MIN_CONFIRMING_TRAVEL_RATIO;
-
-  // The model is also certain of wrong lying poses, so opposite movement still refutes those.
-  return lift.isLying && travelRatio < -MAX_OPPOSITE_TRAVEL_RATIO;
+export function isConfirmedByMotion({ startPosition, minTravelM }, { returnOverlap, motionRiseM }) {
+  const hasRisen = motionRiseM >= MIN_CONFIRMING_TRAVEL_RATIO * minTravelM;
+  return returnOverlap >= MIN_CONFIRMING_OVERLAP || (startPosition === 'bottom' && hasRisen);
 }

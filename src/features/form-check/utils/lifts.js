@@ -37,7 +37,6 @@ const measureForearmHeight = ({ wrist, elbow, shoulder }) =>
  * @property [isUnilateral] Measures the side that has moved further, instead of the mean.
  * @property [isLying] A bench holds the torso, so the tracker can reuse an earlier crop.
  * @property [isSideViewRequired] Head-on, `chain` points at the camera and perspective distorts it.
- * @property [canPlatesHideBody] The movement in the picture is counted as well as the pose.
  * @property [isLoadOnFloor] The lifter can stand up without the load, which looks like a rep.
  */
 export const LIFTS = {
@@ -49,10 +48,9 @@ export const LIFTS = {
     minProgress: 0.25,
     isInPosture: isHeadUp,
     // Ankles that the model has lost rise with the plate.
-    base: { joint: 'ankle', maxDriftM: { x: 0.4, y: 0.8 } },
+    base: { joint: 'ankle', maxDriftM: { x: 0.3, y: 0.8 } },
     limb: 'leg',
     isSideViewRequired: true,
-    canPlatesHideBody: true,
   },
   deadlift: {
     startPosition: 'bottom',
@@ -64,7 +62,6 @@ export const LIFTS = {
     isInKeyPosture: isLeaning,
     base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
-    canPlatesHideBody: true,
     isLoadOnFloor: true,
   },
   'romanian-deadlift': {
@@ -77,7 +74,6 @@ export const LIFTS = {
     base: { joint: 'knee', maxDriftM: { x: 0.4, y: 0.35 } },
     limb: 'leg',
     isSideViewRequired: true,
-    canPlatesHideBody: true,
   },
   'bench-press': {
     startPosition: 'top',
@@ -91,7 +87,6 @@ export const LIFTS = {
     isPlausible: (joints) =>
       measureElevation(joints, TORSO) < 0.85 && measureElevation(joints, FOREARM) > 0.3,
     isLying: true,
-    canPlatesHideBody: true,
     isSideViewRequired: true,
   },
   'overhead-press': {
@@ -103,7 +98,6 @@ export const LIFTS = {
     isInPosture: (joints) => isUpright(joints) && hasHandsUp(joints),
     base: { joint: 'hip', maxDriftM: { x: 0.3, y: 0.4 } },
     limb: 'arm',
-    canPlatesHideBody: true,
   },
   'push-up': {
     startPosition: 'top',
@@ -127,7 +121,6 @@ export const LIFTS = {
     limb: 'leg',
     isUnilateral: true,
     isSideViewRequired: true,
-    canPlatesHideBody: true,
   },
   'pull-up': {
     startPosition: 'bottom',

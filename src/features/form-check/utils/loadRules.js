@@ -1,42 +1,41 @@
 // The model cannot see the bar, so standing up without it looks like a deadlift.
-import sumBy from 'lodash/sumBy';
+import maxBy from 'lodash/maxBy';
 import { measureWalkedDistanceM } from './drift';
+import { measureLowerCoverage, sumMotion } from './motionMaps';
 import { hasStationaryBase } from './poseRules';
-import { selectSamples, selectStrokeSamples } from './selectSamples';
+import { selectSamples } from './selectSamples';
 
-const MIN_VISIBLE_LOAD_MOTION = 0.04;
-const MIN_LOAD_MOTION_RATIO = 0.4;
-const MIN_DURATION_RATIO = 0.45;
+const MIN_PLATE_COVERAGE = 0.1;
+const MIN_DURATION_RATIO = 0.35;
 const WALK_WINDOW_MS = 1200;
 const MIN_WALKED_DISTANCE_M = 0.7;
 
-/** Returns the weight-seconds of the blocks that moved below the hands, where the plates hang. */
-function measureLoadMotion(stroke, motionHistory) {
-  const samples = selectStrokeSamples(motionHistory, stroke);
-  return Math.abs(sumBy(samples, (sample) => sample.risingWeightBelowHands * sample.elapsedSec));
+const measureReturnedMotion = (rep) => rep.returnOverlap * sumMotion(rep.liftingMap);
+
+/** The plates are the lowest part of what moved in `referenceRep`. */
+function hasPlates(rep, referenceRep) {
+  if (referenceRep.returnOverlap === 0) return true;
+  return measureLowerCoverage(rep.liftingMap, referenceRep.liftingMap) >= MIN_PLATE_COVERAGE;
 }
 
-function isAsLoadedAs(previousRep, { lifting, lowering }, motionHistory) {
-  const hasLoad = (stroke) =>
-    measureLoadMotion(stroke, motionHistory) >= MIN_LOAD_MOTION_RATIO * previousRep.loadMotion;
-  const isAsSlow = lifting.durationSec >= MIN_DURATION_RATIO * previousRep.durationSec;
-  return (isAsSlow && hasLoad(lifting)) || (lowering !== null && hasLoad(lowering));
+/** A rise that is much faster than the one before it counts once it is lowered. */
+function isTooFast({ lifting, lowering }, previousRep) {
+  if (lowering || !previousRep) return false;
+  return lifting.durationSec < MIN_DURATION_RATIO * previousRep.lifting.durationSec;
 }
 
-/**
- * Returns a function that accepts or refuses each new rep of a set. A rise that is much faster than
- * the previous rep, or has no plates with it, is refused until plates are seen coming down.
- */
-export function createLoadCheck() {
-  let previousRep = { loadMotion: 0 };
-  return function acceptRep(candidate, motionHistory) {
-    const isLoadVisible = previousRep.loadMotion >= MIN_VISIBLE_LOAD_MOTION;
-    if (isLoadVisible && !isAsLoadedAs(previousRep, candidate, motionHistory)) return false;
+/** Walking away means nothing once the picture has shown the load coming down. */
+function isAbandoned({ pose, motion }) {
+  return pose?.hasWalkedAway && !motion?.lowering;
+}
 
-    const { durationSec } = candidate.lifting;
-    previousRep = { durationSec, loadMotion: measureLoadMotion(candidate.lifting, motionHistory) };
-    return true;
-  };
+export function removeUnloadedReps({ isLoadOnFloor }, reps) {
+  if (!isLoadOnFloor) return reps;
+  const referenceRep = maxBy(reps, measureReturnedMotion);
+  return reps.filter(
+    (rep, index) =>
+      hasPlates(rep, referenceRep) && !isTooFast(rep, reps[index - 1]) && !isAbandoned(rep),
+  );
 }
 
 /** A lifter who stands up and walks off has left the load behind. */

@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp';
-import mapValues from 'lodash/mapValues';
 import meanBy from 'lodash/meanBy';
 import { roundTo } from '../../../shared/utils/numbers';
 import { calculateMedian } from '../../../shared/utils/signalMath';
@@ -26,20 +25,26 @@ function measureRomPct(lift, candidate) {
   return Math.round(100 * (clamp(Math.max(...values), 0, 1) - clamp(Math.min(...values), 0, 1)));
 }
 
-const measureLiftingSpeed = ({ lifting }) => roundTo(lifting.travelM / lifting.durationSec, 2);
-
-/**
- * Returns the figures of a rep from the `candidates` of the signals that counted it. `liftingSpeeds`
- * has metres per second for each, because perspective gives the two signals different scales.
- */
-export function measureRep(lift, candidates) {
-  const { pose, motion } = candidates;
-  const { lifting, lowering } = motion ?? pose;
-  const hasRange = pose && canMeasureRange(lift, pose);
+/** Returns the figures of the strokes that `signal` found. Only the pose gives a range of motion. */
+export function measureCandidate(lift, signal, candidate) {
+  const { lifting, lowering } = candidate;
+  const hasRange = signal === 'pose' && canMeasureRange(lift, candidate);
   return {
-    romPct: hasRange ? measureRomPct(lift, pose) : null,
+    romPct: hasRange ? measureRomPct(lift, candidate) : null,
     loweringSec: lowering && roundTo(lowering.durationSec, 1),
     liftingSec: roundTo(lifting.durationSec, 1),
-    liftingSpeeds: mapValues(candidates, measureLiftingSpeed),
+    liftingSpeeds: { [signal]: roundTo(lifting.travelM / lifting.durationSec, 2) },
+  };
+}
+
+/**
+ * Returns the figures of a rep from those of the signals that counted it. `liftingSpeeds` has metres
+ * per second for each, because perspective gives the two signals different scales.
+ */
+export function mergeFigures({ pose, motion }) {
+  return {
+    ...(motion ?? pose).figures,
+    romPct: pose?.figures.romPct ?? null,
+    liftingSpeeds: { ...pose?.figures.liftingSpeeds, ...motion?.figures.liftingSpeeds },
   };
 }

@@ -1,8 +1,7 @@
 import { measureDriftM } from './drift';
+import { hasReturned } from './findCandidate';
 
 const MIN_REP_DURATION_MS = 400;
-const MIN_RETURN_FRACTION = 0.65;
-const MAX_RETURNED_PROGRESS = 0.1;
 const FULL_PROGRESS = 0.95;
 const PEAK_DELAY_MS = 200;
 const MAX_UNRACK_TRAVEL_RATIO = 1.5;
@@ -17,12 +16,11 @@ function isUnracking(lift, { lifting, lowering }) {
   );
 }
 
-function isCompleteFromTop(lift, { lifting, lowering }) {
-  if (isUnracking(lift, { lifting, lowering })) return false;
-  const hasReturned =
-    lifting.travelM >= MIN_RETURN_FRACTION * lowering.travelM ||
-    lifting.to.progress <= MAX_RETURNED_PROGRESS;
-  return hasReturned && lifting.endMs - lowering.startMs >= MIN_REP_DURATION_MS;
+function isCompleteFromTop(lift, candidate) {
+  const durationMs = candidate.lifting.endMs - candidate.lowering.startMs;
+  return (
+    durationMs >= MIN_REP_DURATION_MS && hasReturned(candidate) && !isUnracking(lift, candidate)
+  );
 }
 
 /** A short rep counts only once it has peaked, because until then it may become a full one. */

@@ -1,4 +1,5 @@
 import mean from 'lodash/mean';
+import { BLOCK_COUNT } from '../../../shared/utils/blockGrid';
 import { calculateWeightedMedian } from '../../../shared/utils/signalMath';
 import { LUMINANCE_GRID, matchBlocks } from './matchBlocks';
 
@@ -8,29 +9,33 @@ const MAX_INTERVAL_MS = 400;
 const NOISE_ERROR = 0.0005;
 const ERROR_TO_CONTRAST_RATIO = 4;
 const NOISE_LUMINANCE = 0.005;
-const ERROR_PENALTY = 1.5;
+const BLANK_BLOCK_WEIGHT = 0.3;
 
-/** Most clearly matched blocks are background, so their median is the camera's own movement. */
+/**
+ * Most clearly matched blocks are background, so their median is the camera's own movement. Blocks
+ * without texture count as still, or else a lifter before a blank wall would be the majority.
+ */
 function measureCameraRiseRows(blocks) {
-  return calculateWeightedMedian(
-    blocks.map(({ riseRows, contrast, error }) => ({
+  return calculateWeightedMedian([
+    { value: 0, weight: BLANK_BLOCK_WEIGHT * (BLOCK_COUNT - blocks.length) },
+    ...blocks.map(({ riseRows, contrast, error }) => ({
       value: riseRows,
       weight: contrast / (contrast + ERROR_TO_CONTRAST_RATIO * error + NOISE_ERROR),
     })),
-  );
+  ]);
 }
 
 function listMovingBlocks(blocks, aspectRatio, elapsedMs) {
   const cameraRiseRows = measureCameraRiseRows(blocks);
   return blocks
-    .map(({ x, y, riseRows, change, contrast, error }) => {
+    .map(({ index, x, riseRows, change, contrast, error }) => {
       const ownRiseRows = riseRows - cameraRiseRows;
       const explainedChange = Math.sqrt(Math.min(change, contrast * ownRiseRows ** 2));
       return {
+        index,
         x: x * aspectRatio,
-        y,
         speed: ownRiseRows / LUMINANCE_GRID.rowCount / (elapsedMs / 1000),
-        weight: explainedChange - ERROR_PENALTY * Math.sqrt(error) - NOISE_LUMINANCE,
+        weight: explainedChange - Math.sqrt(error) - NOISE_LUMINANCE,
       };
     })
     .filter(({ weight }) => weight > 0);

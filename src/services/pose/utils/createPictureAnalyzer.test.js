@@ -41,6 +41,15 @@ test("a plate's speed excludes the camera's tilt", () => {
   expect(getSpeed(analysis)).toBeCloseTo(0.3, 1);
 });
 
+test('a plate before a blank wall is not taken for a moving camera', () => {
+  const analysis = analyzeScenes(
+    { plateY: 0.5, wallContrast: 0 },
+    { plateY: 0.47, wallContrast: 0 },
+  );
+
+  expect(getSpeed(analysis)).toBeCloseTo(0.3, 1);
+});
+
 test('reports no movement across a gap of a second', () => {
   expect(analyzeScenes({ plateY: 0.5 }, { plateY: 0.45 }, 1000).movingBlocks).toEqual([]);
 });

@@ -1,10 +1,7 @@
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
+import times from 'lodash/times';
+import { BLOCK_COUNT, BLOCK_GRID } from '../../../shared/utils/blockGrid';
 
-/** The frame's mean luminance in each cell, from 0 to 1, row by row. */
-export const LUMINANCE_GRID = { columnCount: 32, rowCount: 64 };
-
-const { columnCount, rowCount } = LUMINANCE_GRID;
 const BLOCK_COLUMN_COUNT = 2;
 const BLOCK_ROW_COUNT = 6;
 const MARGIN_ROW_COUNT = 2;
@@ -13,9 +10,17 @@ const PENALTY_PER_ROW = 0.1;
 const MAX_UNCHANGED_ERROR = 0.0005;
 const MIN_CONTRAST = 0.00001;
 
-const BLOCKS = range(MARGIN_ROW_COUNT, rowCount - MARGIN_ROW_COUNT, BLOCK_ROW_COUNT).flatMap(
-  (row) => range(0, columnCount, BLOCK_COLUMN_COUNT).map((column) => ({ row, column })),
-);
+/** The frame's mean luminance in each cell, from 0 to 1, row by row. */
+export const LUMINANCE_GRID = {
+  columnCount: BLOCK_GRID.columnCount * BLOCK_COLUMN_COUNT,
+  rowCount: BLOCK_GRID.rowCount * BLOCK_ROW_COUNT + 2 * MARGIN_ROW_COUNT,
+};
+
+const { columnCount, rowCount } = LUMINANCE_GRID;
+const BLOCKS = times(BLOCK_COUNT, (index) => ({
+  row: MARGIN_ROW_COUNT + BLOCK_ROW_COUNT * Math.floor(index / BLOCK_GRID.columnCount),
+  column: BLOCK_COLUMN_COUNT * (index % BLOCK_GRID.columnCount),
+}));
 
 /** Returns the mean squared difference between a block and what was `shift` rows below it. */
 function measureError(grid, previousGrid, { row, column }, shift) {
@@ -48,7 +53,7 @@ function findBestShift(grid, previousGrid, block) {
   return bestShift;
 }
 
-function matchBlock(grid, previousGrid, block) {
+function matchBlock(grid, previousGrid, block, index) {
   const change = measureError(grid, previousGrid, block, 0);
   const shift = change > MAX_UNCHANGED_ERROR ? findBestShift(grid, previousGrid, block) : 0;
   const errorAbove = measureError(grid, previousGrid, block, shift - 1);
@@ -60,8 +65,8 @@ function matchBlock(grid, previousGrid, block) {
   // The vertex of the parabola through the three errors gives the fraction of a row.
   const fraction = clamp((errorAbove - errorBelow) / (4 * contrast), -0.5, 0.5);
   return {
+    index,
     x: (block.column + BLOCK_COLUMN_COUNT / 2) / columnCount,
-    y: (block.row + BLOCK_ROW_COUNT / 2) / rowCount,
     riseRows: shift + fraction,
     change,
     contrast,
@@ -70,10 +75,10 @@ function matchBlock(grid, previousGrid, block) {
 }
 
 /**
- * Returns how far each textured block of `grid` has risen since `previousGrid`. `x` and `y` run from
- * 0 to 1. The block's mean squared difference is `change` without a shift and `error` with it, and
+ * Returns how far each textured block of `grid` has risen since `previousGrid`. `x` runs from 0
+ * to 1. The block's mean squared difference is `change` without a shift and `error` with it, and
  * a miss by one row would add `contrast`.
  */
 export function matchBlocks(grid, previousGrid) {
-  return BLOCKS.map((block) => matchBlock(grid, previousGrid, block)).filter(Boolean);
+  return BLOCKS.map((block, index) => matchBlock(grid, previousGrid, block, index)).filter(Boolean);
 }
