@@ -65,18 +65,26 @@ describe('when a plate hides the lifter', () => {
   });
 });
 
-test('counts a bench press while the tracker follows a spotter whose hands go with the bar', () => {
-  const spotterFrames = buildSetFrames({
-    liftId: 'curl',
-    repRanges: [1, 1, 1],
-    getProgress: (ms) => 1 - getSetProgress([1, 1, 1], ms),
-  });
-  const frames = addPlateMotion(buildThreeReps('bench-press')).map((frame, index) => ({
-    ...frame,
-    pose: spotterFrames[index].pose,
-  }));
+describe('when the tracker follows a standing person whose hands go with the plate', () => {
+  function countBenchPresses({ standingFromMs }) {
+    const standingFrames = buildSetFrames({
+      liftId: 'curl',
+      repRanges: [1, 1, 1],
+      getProgress: (ms) => 1 - getSetProgress([1, 1, 1], ms),
+    });
+    const frames = addPlateMotion(buildThreeReps('bench-press')).map((frame, index) =>
+      frame.timestampMs < standingFromMs ? frame : { ...frame, pose: standingFrames[index].pose },
+    );
+    return countFrames('bench-press', frames).reps.length;
+  }
 
-  expect(countFrames('bench-press', frames).reps).toHaveLength(3);
+  test('counts the bench presses of a lifter who was seen lying down', () => {
+    expect(countBenchPresses({ standingFromMs: 500 })).toBe(3);
+  });
+
+  test('counts no bench press before anyone has lain down', () => {
+    expect(countBenchPresses({ standingFromMs: 0 })).toBe(0);
+  });
 });
 
 test('counts each squat once, whichever short spans of its pose are lost or uncertain', () => {

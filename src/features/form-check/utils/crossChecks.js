@@ -56,9 +56,11 @@ function hasSetUp({ startPosition }, { lifting: { startMs }, returnOverlap }, mo
   return getShare(samples, isInStartPosition) >= MIN_SETUP_SHARE;
 }
 
-/** Beside a bench, the tracker can follow the standing spotter for a whole set. */
+/** Once the lifter has lain down, the tracker can follow a standing spotter for the whole set. */
 function hasKeptPosition(lift, candidate, motionHistory) {
-  if (lift.isLying && candidate.returnOverlap >= MIN_DECISIVE_OVERLAP) return true;
+  const hasLainDown = lift.isLying && motionHistory.some(isInStartPosition);
+  if (hasLainDown && candidate.returnOverlap >= MIN_DECISIVE_OVERLAP) return true;
+
   const samples = selectRepSamples(lift, candidate, motionHistory);
   return (
     samples.some(({ isUsable }) => isUsable) &&

@@ -31,7 +31,9 @@ export function isMotionRep(lift, candidate) {
   if (strokes.some(({ startMs, endMs }) => endMs - startMs < MIN_STROKE_MS)) return false;
 
   const hasSamePath = returnOverlap >= MIN_RETURN_OVERLAP;
-  if (lift.startPosition === 'bottom') return hasSamePath || isClearRise(lift, lifting);
+  // A load from the floor can be dropped, so it counts without a descent.
+  if (lift.isLoadOnFloor && isClearRise(lift, lifting)) return true;
+  if (lift.startPosition === 'bottom') return hasSamePath;
 
   const pauseMs = lifting.startMs - lowering.endMs;
   return hasSamePath && hasReturned(candidate) && pauseMs <= MAX_BOTTOM_PAUSE_MS;
