@@ -7,7 +7,7 @@ const LIFTER_WINDOW_MS = 4000;
 // The pose's scale fails just when this signal is needed, so heights assume a typical framing.
 const NOMINAL_FRAME_HEIGHT_M = 2.2;
 const MAX_LOAD_DISTANCE_M = 1.3;
-const MIN_TRACKED_PRESENCE = 0.95;
+const MIN_CERTAIN_PRESENCE = 0.95;
 const MIN_TRACKED_VISIBILITY = 0.7;
 // The load is still unless the moving blocks outweigh this.
 const STILL_WEIGHT = 0.01;
@@ -20,10 +20,11 @@ function measureLoadSpeed(blocks) {
 }
 
 function describePose(lift, frame, measurement) {
+  const isPresent = frame.presence >= MIN_CERTAIN_PRESENCE;
   return {
+    isPresent,
+    isTracked: isPresent && measurement?.visibility >= MIN_TRACKED_VISIBILITY,
     isUsable: !findFrameProblem(lift, frame, measurement),
-    isTracked:
-      frame.presence >= MIN_TRACKED_PRESENCE && measurement?.visibility >= MIN_TRACKED_VISIBILITY,
     progress: measurement?.progress,
     poseHeightM: measurement?.heightM,
   };

@@ -5,6 +5,7 @@ import {
   countFrames,
   getRamp,
   getSetProgress,
+  mapJoints,
   overrideBetween,
 } from '../../../../test/poseFixtures';
 
@@ -115,6 +116,16 @@ describe('movements that are not reps', () => {
 
   test("ignores someone else's plate beside a lifter who is seen to stand still", () => {
     expect(countFrames('squat', freezePose(squatFrames, 1)).reps).toEqual([]);
+  });
+
+  test('ignores the gestures of someone who stands still with the knees out of view', () => {
+    const pose = mapJoints(squatFrames[0].pose, (_, name) => ({
+      visibility: name === 'knee' ? 0.2 : 1,
+    }));
+
+    const frames = overrideBetween(squatFrames, 0, Infinity, { pose });
+
+    expect(countFrames('squat', frames).reps).toEqual([]);
   });
 
   test.each([{ pose: null }, { brightness: 0.02 }])(

@@ -6,7 +6,7 @@ const MIN_CONFIRMING_OVERLAP = 0.05;
 const MIN_DECISIVE_OVERLAP = 0.22;
 const MIN_CONFIRMING_TRAVEL_RATIO = 0.4;
 const MIN_POSE_TRAVEL_RATIO = 0.6;
-const MIN_TRACKED_SHARE = 0.85;
+const MIN_CERTAIN_SHARE = 0.85;
 const MAX_OUT_OF_POSITION_SHARE = 0.5;
 const MAX_STEP_SHARE = 0.6;
 const SETUP_WINDOW_MS = 550;
@@ -14,6 +14,7 @@ const MAX_SETUP_PROGRESS = 0.5;
 const MIN_SETUP_SHARE = 0.4;
 
 const getShare = (samples, predicate) => samples.filter(predicate).length / samples.length;
+const isPresent = (sample) => sample.isPresent;
 const isTracked = (sample) => sample.isTracked;
 const isOutOfPosition = (sample) => sample.isTracked && !sample.isUsable;
 const isInStartPosition = (sample) =>
@@ -22,10 +23,6 @@ const isInStartPosition = (sample) =>
 function selectRepSamples(lift, candidate, motionHistory) {
   const strokes = listRepStrokes(lift, candidate);
   return strokes.flatMap((stroke) => selectStrokeSamples(motionHistory, stroke));
-}
-
-function isPoseCertain(lift, candidate, motionHistory) {
-  return getShare(selectRepSamples(lift, candidate, motionHistory), isTracked) >= MIN_TRACKED_SHARE;
 }
 
 /** Returns how far the unfiltered pose moved with `stroke` from each frame to the next. */
@@ -72,7 +69,10 @@ function hasKeptPosition(lift, candidate, motionHistory) {
 export function isRefutedByPose(lift, candidate, motionHistory) {
   if (!hasSetUp(lift, candidate, motionHistory)) return true;
   if (!hasKeptPosition(lift, candidate, motionHistory)) return true;
-  if (!isPoseCertain(lift, candidate, motionHistory)) return false;
+
+  // A plate lowers the model's presence. Legs below the frame lower only their visibility.
+  const samples = selectRepSamples(lift, candidate, motionHistory);
+  if (getShare(samples, isPresent) < MIN_CERTAIN_SHARE) return false;
 
   return listRepStrokes(lift, candidate).some(
     (stroke) => measurePoseTravelM(stroke, motionHistory) < MIN_POSE_TRAVEL_RATIO * lift.minTravelM,
@@ -85,8 +85,9 @@ export function isPoseSteady(lift, candidate, motionHistory) {
     listPoseStepsM(stroke, motionHistory).every(
       (stepM) => Math.abs(stepM) <= MAX_STEP_SHARE * stroke.travelM,
     );
+  const samples = selectRepSamples(lift, candidate, motionHistory);
   return (
-    isPoseCertain(lift, candidate, motionHistory) &&
+    getShare(samples, isTracked) >= MIN_CERTAIN_SHARE &&
     listRepStrokes(lift, candidate).every(isGradual)
   );
 }

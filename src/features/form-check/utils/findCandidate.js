@@ -9,16 +9,15 @@ import { selectSamples } from './selectSamples';
 const TIMED_FRACTIONS = range(1, 10).map((tenths) => tenths / 10);
 const TIMED_DURATION_SHARE = 0.7;
 const MAX_INTERVAL_RATIO = 3;
-const MIN_RETURNED_SHARE = 0.6;
 
 /** Returns the strokes that complete a rep, in order. */
 export function listRepStrokes({ startPosition }, { lifting, lowering }) {
   return startPosition === 'top' ? [lowering, lifting] : [lifting];
 }
 
-/** Tells whether a lift from the top has risen far enough again not to be a failed rep. */
-export function hasReturned({ lifting, lowering }) {
-  return lifting.travelM >= MIN_RETURNED_SHARE * lowering.travelM;
+/** Returns the share of the descent that the rise has made up. It stays low in a failed rep. */
+export function measureReturnedShare({ lifting, lowering }) {
+  return lifting.travelM / lowering.travelM;
 }
 
 function getFraction({ from, to }, { heightM }) {

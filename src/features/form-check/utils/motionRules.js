@@ -1,13 +1,16 @@
 import sumBy from 'lodash/sumBy';
-import { hasReturned, listRepStrokes } from './findCandidate';
+import { listRepStrokes, measureReturnedShare } from './findCandidate';
 
 const MIN_LOWERED_SHARE = 0.35;
+const MIN_RETURNED_SHARE = 0.6;
 const LOCKOUT_DELAY_MS = 300;
 const MIN_STROKE_MS = 150;
 const MIN_RETURN_OVERLAP = 0.15;
 const MIN_AGREEING_SHARE = 0.6;
 // Lying down and sitting up again is a descent and a rise too.
 const MAX_BOTTOM_PAUSE_MS = 2500;
+
+const hasReturned = (strokes) => measureReturnedShare(strokes) >= MIN_RETURNED_SHARE;
 
 /** A load moves the blocks one way. Walking and a shaken camera move them both ways. */
 function isClearRise({ minTravelM }, { travelM, movingSamples }) {

@@ -1,7 +1,8 @@
 import { measureDriftM } from './drift';
-import { hasReturned } from './findCandidate';
+import { measureReturnedShare } from './findCandidate';
 
 const MIN_REP_DURATION_MS = 400;
+const MIN_RETURNED_SHARE = 0.65;
 const FULL_PROGRESS = 0.95;
 const PEAK_DELAY_MS = 200;
 const MAX_UNRACK_TRAVEL_RATIO = 1.5;
@@ -19,7 +20,9 @@ function isUnracking(lift, { lifting, lowering }) {
 function isCompleteFromTop(lift, candidate) {
   const durationMs = candidate.lifting.endMs - candidate.lowering.startMs;
   return (
-    durationMs >= MIN_REP_DURATION_MS && hasReturned(candidate) && !isUnracking(lift, candidate)
+    durationMs >= MIN_REP_DURATION_MS &&
+    measureReturnedShare(candidate) >= MIN_RETURNED_SHARE &&
+    !isUnracking(lift, candidate)
   );
 }
 
