@@ -11,6 +11,7 @@ const MAX_LYING_HIP_Y = 0.9;
 const LYING_ROTATION = 1.4;
 const LYING_REGION_SCALE = 1.2;
 const REGION_TIMEOUT_MS = 500;
+const RETRY_INTERVAL_MS = 120;
 const SEARCH_INTERVAL_MS = 1000;
 const SWITCH_SCORE_RATIO = 1.25;
 const UNRELIABLE_SCORE_WEIGHT = 0.4;
@@ -28,6 +29,7 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
   let stableRegion = null;
   let trackedRegion = null;
   let trackedMs = -Infinity;
+  let retryMs = -Infinity;
   let searchMs = -Infinity;
 
   async function estimatePose(region) {
@@ -96,6 +98,10 @@ export function createPoseTracker({ readFrameRegion, readLuminance, models, aspe
   }
 
   async function findPerson(timestampMs) {
+    // A second crop or the detector doubles a frame's cost at least, so most frames get neither.
+    if (timestampMs - retryMs < RETRY_INTERVAL_MS)
+      return trackedRegion && estimatePose(trackedRegion);
+    retryMs = timestampMs;
     if (!trackedRegion) return estimateBestDetection(await detectPeople());
 
     const estimate = await estimateTrackedPose();

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import { buildSetFrames, mapJoints } from '../../../../test/poseFixtures';
 import { createFakePoseModels } from '../../../../test/createFakePoseModels';
 import { createPoseTracker } from './createPoseTracker';
@@ -60,6 +61,14 @@ test('runs the detector once while it follows a locked person', async () => {
   expect(runDetector).toHaveBeenCalledTimes(1);
 });
 
+test('runs the detector on every fourth frame of an empty room', async () => {
+  const { trackPoses, runDetector } = setUpTracker();
+
+  for (const timestampMs of range(0, 400, 1000 / 30)) await trackPoses([], timestampMs);
+
+  expect(runDetector).toHaveBeenCalledTimes(3);
+});
+
 test('moves from a bystander to a lifter who enters before the first rep', async () => {
   const { trackPoses } = setUpTracker({ isLocked: () => false });
   await trackPoses([BYSTANDER], 0);
@@ -96,18 +105,22 @@ test('does not take a bystander for a locked lifter who is briefly hidden', asyn
 });
 
 describe('while the pose is not that of a bench press', () => {
-  async function listLyingRotations(person) {
+  async function listLyingRotations(person, timestampsMs = [0, 150, 300]) {
     const { trackPoses, readFrameRegion } = setUpTracker({
       isLying: true,
       isInPosture: hasHandsUp,
     });
-    for (const timestampMs of [0, 100, 200]) await trackPoses([person], timestampMs);
+    for (const timestampMs of timestampsMs) await trackPoses([person], timestampMs);
     const rotations = readFrameRegion.mock.calls.map(([{ rotation }]) => rotation);
     return rotations.filter((rotation) => Math.abs(rotation) > 1);
   }
 
   test('tries a crop lying on each side', async () => {
     expect(await listLyingRotations(LIFTER)).toEqual([1.4, -1.4]);
+  });
+
+  test('tries a lying crop on every fourth frame', async () => {
+    expect(await listLyingRotations(LIFTER, range(0, 420, 1000 / 30))).toHaveLength(3);
   });
 
   test('tries no lying crop for someone whose hips are below the frame', async () => {
@@ -123,15 +136,15 @@ describe('after wrong poses have moved the crop off the lifter', () => {
   async function setUpDriftedTracker(target) {
     const { trackPoses } = setUpTracker({ isInPosture: hasHandsUp, ...target });
     for (const timestampMs of [0, 1000, 2000]) await trackPoses([lifter], timestampMs);
-    await trackPoses([buildPerson({ hipX: 0.83 })], 2100);
-    await trackPoses([buildPerson({ hipX: 0.91 })], 2200);
+    await trackPoses([buildPerson({ hipX: 0.83 })], 2150);
+    await trackPoses([buildPerson({ hipX: 0.91 })], 2300);
     return trackPoses;
   }
 
   test('finds a stationary torso in its earlier crop', async () => {
     const trackPoses = await setUpDriftedTracker({ isLying: true });
 
-    const pose = await trackPoses([lifter], 2300);
+    const pose = await trackPoses([lifter], 2450);
 
     expect(pose.left.hip.x).toBeCloseTo(0.75);
   });
@@ -139,7 +152,7 @@ describe('after wrong poses have moved the crop off the lifter', () => {
   test('does not reuse the earlier crop of a torso that moves', async () => {
     const trackPoses = await setUpDriftedTracker({ isLying: false });
 
-    expect(await trackPoses([lifter], 2300)).toBeNull();
+    expect(await trackPoses([lifter], 2450)).toBeNull();
   });
 });
 
